@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from './EmptyState';
+import { useAnnouncement } from './useAnnouncement';
+
+interface ErrorStateProps {
+  title?: string;
+  message: string;
+  onRetry: () => void;
+}
+
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(message);
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={title ?? t('ui.errorTitle')}
+      message={message}
+      action={{ label: t('ui.retry'), icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}

@@ -1,5 +1,3 @@
-import type { TextStyle } from 'react-native';
-
 export const colors = {
   primary: '#2376D8',
   primaryDark: '#17508F',
@@ -94,6 +92,8 @@ export const fontFamilies = {
 } as const;
 export type FontWeight = keyof typeof fontFamilies;
 
+export const iconFontFamily = 'Ionicons';
+
 export const textStyles = {
   display: { fontSize: 34, lineHeight: 44, fontFamily: fontFamilies.bold },
   amount: { fontSize: 28, lineHeight: 38, fontFamily: fontFamilies.bold },
@@ -105,5 +105,5 @@ export const textStyles = {
   label: { fontSize: 16, lineHeight: 24, fontFamily: fontFamilies.medium },
   labelSmall: { fontSize: 14, lineHeight: 21, fontFamily: fontFamilies.semibold },
   caption: { fontSize: 12, lineHeight: 18, fontFamily: fontFamilies.regular },
-} as const satisfies Record<string, TextStyle>;
+} as const;
 export type TextVariant = keyof typeof textStyles;

@@ -13,7 +13,7 @@ interface LogoProps {
 
 /** Decorative: always show the app's name next to it. */
 export function Logo({ size = 80, inverse = false }: LogoProps): ReactElement {
-  const { size: side, cornerRadius, route, coin, stop, stopCenter } = logoGeometry;
+  const { size: side, cornerRadius, route, coin } = logoGeometry;
   const tileColor = inverse ? colors.surface : colors.primary;
   const markColor = inverse ? colors.primary : colors.surface;
   return (
@@ -21,8 +21,6 @@ export function Logo({ size = 80, inverse = false }: LogoProps): ReactElement {
       <Svg width={size} height={size} viewBox={`0 0 ${side} ${side}`}>
         <Rect width={side} height={side} rx={cornerRadius} fill={tileColor} />
         <Path {...route} fill="none" stroke={markColor} strokeLinecap="round" />
-        <Circle {...stop} fill={markColor} />
-        <Circle {...stopCenter} fill={tileColor} />
         <Circle {...coin} fill={colors.brandOrange} />
       </Svg>
     </View>

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { MESSAGE_APPEARANCES, type MessageKind } from './messageKinds';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
-import { useAnnouncement } from './useAnnouncement';
+import { useAlertAnnouncement } from './useAlertAnnouncement';
 
 interface BannerProps {
   /** An `error` is announced to screen readers when it appears. */
@@ -21,7 +21,7 @@ interface BannerProps {
 export function Banner({ kind = 'info', title, message, icon, action }: BannerProps): ReactElement {
   const appearance = MESSAGE_APPEARANCES[kind];
   const { tint, text } = tones[appearance.tone];
-  useAnnouncement(kind === 'error' ? message : null);
+  useAlertAnnouncement(kind === 'error' ? message : null);
   return (
     <View style={[styles.banner, { backgroundColor: tint, borderColor: `${text}33` }]}>
       <Icon name={icon ?? appearance.icon} color={text} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
-import { useAnnouncement } from './useAnnouncement';
+import { useAlertAnnouncement } from './useAlertAnnouncement';
 
 interface ErrorStateProps {
   title?: string;
@@ -12,7 +12,7 @@ interface ErrorStateProps {
 
 export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
-  useAnnouncement(message);
+  useAlertAnnouncement(message);
   return (
     <EmptyState
       icon="alert-circle-outline"

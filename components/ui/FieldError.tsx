@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space, textColors } from '../../utils/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useAlertAnnouncement } from './useAlertAnnouncement';
 
 interface FieldErrorProps {
   message: string;
@@ -12,7 +12,7 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message, id }: FieldErrorProps): ReactElement {
-  useAnnouncement(message);
+  useAlertAnnouncement(message);
   return (
     <View style={styles.row}>
       <Icon name="alert-circle" color={textColors.danger} />

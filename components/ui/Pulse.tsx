@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
+import type { ViewProps, ViewStyle } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { motion } from '../../utils/theme';
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
+const PULSE_ANIMATION: CSSAnimationProperties<ViewStyle> = {
   animationName: { from: { opacity: 1 }, to: { opacity: motion.pulseOpacity } },
   animationDuration: motion.pulseMs,
   animationDirection: 'alternate',

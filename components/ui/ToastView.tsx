@@ -6,7 +6,7 @@ import { Entrance } from './Entrance';
 import { Icon } from './Icon';
 import { MESSAGE_APPEARANCES, type MessageKind } from './messageKinds';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useAlertAnnouncement } from './useAlertAnnouncement';
 
 interface ToastViewProps {
   kind: MessageKind;
@@ -16,7 +16,7 @@ interface ToastViewProps {
 /** Draws and announces a toast. The host positions and removes it. */
 export function ToastView({ kind, message }: ToastViewProps): ReactElement {
   const { icon, tone } = MESSAGE_APPEARANCES[kind];
-  useAnnouncement(message);
+  useAlertAnnouncement(message);
   return (
     <Entrance style={[styles.toast, { backgroundColor: tones[tone].solid }]}>
       <Icon name={icon} color={textColors.inverse} />

@@ -1,0 +1,36 @@
+import { createStore } from 'zustand';
+
+import type { SignIn } from '../../domain/schemas/auth';
+import { getDeviceServices } from '../deviceServices';
+
+const STORAGE_KEY = 'saldika.credentials';
+
+export type Credentials = { userId: string; accessToken: string; refreshToken: string };
+
+/** The in-memory copy of the stored credentials; null while signed out. */
+export const credentialsStore = createStore<{ credentials: Credentials | null }>(() => ({
+  credentials: null,
+}));
+
+export function getCredentials(): Credentials | null {
+  return credentialsStore.getState().credentials;
+}
+
+/** Replaces the in-memory copy with the stored one, which another browser tab may have changed. */
+export async function loadCredentials(): Promise<Credentials | null> {
+  const json = await getDeviceServices().storage.secrets.getItem(STORAGE_KEY);
+  const credentials = json === null ? null : (JSON.parse(json) as Credentials);
+  credentialsStore.setState({ credentials });
+  return credentials;
+}
+
+export async function saveCredentials({ user, accessToken, refreshToken }: SignIn): Promise<void> {
+  const credentials = { userId: user.id, accessToken, refreshToken };
+  await getDeviceServices().storage.secrets.setItem(STORAGE_KEY, JSON.stringify(credentials));
+  credentialsStore.setState({ credentials });
+}
+
+export async function deleteCredentials(): Promise<void> {
+  await getDeviceServices().storage.secrets.removeItem(STORAGE_KEY);
+  credentialsStore.setState({ credentials: null });
+}

@@ -1,0 +1,54 @@
+import { useStore } from 'zustand';
+
+import type { SignIn } from '../domain/schemas/auth';
+import { revokeSession } from '../services/api/auth';
+import { getDeviceServices } from '../services/deviceServices';
+import { clearAccountCaches } from '../services/storage/accountCache';
+import {
+  credentialsStore,
+  deleteCredentials,
+  loadCredentials,
+  saveCredentials,
+} from '../services/storage/credentials';
+import { onSignOut } from './accountScope';
+import { cardsResource } from './cardsStore';
+import { selectLanguage } from './languageStore';
+import { overviewResource } from './overviewStore';
+
+onSignOut(() => void clearAccountCaches());
+
+export function useIsSignedIn(): boolean {
+  return useStore(credentialsStore, ({ credentials }) => credentials !== null);
+}
+
+/** Reads the stored sign-in and its cached data. Sends no request. */
+export async function restoreSession(): Promise<void> {
+  if (await loadCredentials()) {
+    await Promise.all([cardsResource.restoreFromCache(), overviewResource.restoreFromCache()]);
+  } else {
+    // The app may have been closed in the middle of a sign-out.
+    await clearAccountCaches();
+  }
+}
+
+/** Follows sign-ins, token refreshes and sign-outs in other browser tabs. */
+export function watchSharedSession(): (() => void) | undefined {
+  return getDeviceServices().storage.secrets.onExternalChange?.(() => void loadCredentials());
+}
+
+export async function startSession(signIn: SignIn): Promise<void> {
+  // A failed download of the account's language must not lose the single-use sign-in.
+  await selectLanguage(signIn.user.language).catch(() => undefined);
+  await saveCredentials(signIn);
+}
+
+/** Signs out on this device only, for when the server has already ended the sign-in. */
+export async function endSession(): Promise<void> {
+  await deleteCredentials();
+}
+
+/** Works offline too: the tokens then leave the device, and expire on the server. */
+export async function signOut(): Promise<void> {
+  await revokeSession().catch(() => undefined);
+  await endSession();
+}

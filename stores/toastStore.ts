@@ -1,0 +1,17 @@
+import { create } from 'zustand';
+
+export type ToastKind = 'success' | 'error' | 'info';
+export type Toast = { id: number; message: string; kind: ToastKind };
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+let nextToastId = 1;
+
+/** Shows `message` in place of the current toast. */
+export function pushToast(message: string, kind: ToastKind = 'success'): void {
+  useToastStore.setState({ toast: { id: nextToastId++, message, kind } });
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: null });
+}

@@ -13,7 +13,7 @@ export const colors = {
 } as const;
 
 /**
- * Every colour meets WCAG AA on white, except `inverse`, and `heading` only as large text.
+ * Every colour meets WCAG AA on white, except the `inverse` ones; `heading` only as large text.
  * Directly on the wash use `default`, `label`, `secondary`, `link` or `heading`.
  */
 export const textColors = {
@@ -22,6 +22,8 @@ export const textColors = {
   secondary: '#52525B',
   muted: '#676770',
   inverse: '#FFFFFF',
+  inverseWarning: '#FFE08A',
+  inverseDanger: '#FFC9C2',
   link: '#1E40AF',
   heading: '#B85C00',
   primary: '#1F68BE',

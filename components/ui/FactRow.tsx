@@ -8,12 +8,19 @@ interface FactRowProps {
   label: string;
   value: string;
   valueColor?: TextColor;
+  /** What a screen reader says in place of `value`. */
+  spokenValue?: string;
 }
 
 /** A label and its value, for a padded Panel. The value wraps to its own line when it is too long. */
-export function FactRow({ label, value, valueColor }: FactRowProps): ReactElement {
+export function FactRow({
+  label,
+  value,
+  valueColor,
+  spokenValue = value,
+}: FactRowProps): ReactElement {
   return (
-    <View accessible style={styles.row}>
+    <View accessible role="group" aria-label={`${label}, ${spokenValue}`} style={styles.row}>
       <Text variant="bodySmall" color="secondary" style={styles.text}>
         {label}
       </Text>

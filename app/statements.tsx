@@ -1,3 +1,4 @@
+import { formatISO } from 'date-fns/formatISO';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -33,7 +34,7 @@ const FORMAT_OPTIONS = [
 
 export default function StatementsRoute(): ReactElement {
   const { t } = useTranslation();
-  const { today } = useRideContext();
+  const today = useRideContext()?.today ?? formatISO(new Date(), { representation: 'date' });
   const isOffline = useIsOffline();
   const cardFilter = useCardFilter();
   const [selection, setSelection] = useState<PeriodPreset | Period>('thisMonth');

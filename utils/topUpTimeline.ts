@@ -47,7 +47,7 @@ function listRemainingSteps(topUp: TopUp): TimelineStep[] {
     case 'verifying':
       return [{ progress: 'current', name: status }];
     default: {
-      const needsOrder = topUp.channel !== 'nfc' && !topUp.orderedAt;
+      const needsOrder = topUp.channel !== 'nfc' && status === 'awaitingPayment';
       const upcomingNames = needsOrder ? (['sent', 'loaded'] as const) : (['loaded'] as const);
       return [
         { progress: 'current', name: status },

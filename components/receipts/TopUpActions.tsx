@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TopUp } from '../../domain/schemas/topUps';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useNfcAvailability } from '../../hooks/useNfcAvailability';
 import { useResourceData } from '../../hooks/useResource';
 import { cardsResource } from '../../stores/cardsStore';
 import { getTopUpStatus, type TopUpStatus } from '../../utils/topUpStatus';
@@ -21,7 +22,7 @@ const CANCELLABLE_STATUSES: TopUpStatus[] = [
 export function TopUpActions({ topUp }: { topUp: TopUp }): ReactElement {
   const { t } = useTranslation();
   const card = useResourceData(cardsResource)?.find(({ number }) => number === topUp.cardNumber);
-  const isNfcOffered = true;
+  const isNfcOffered = useNfcAvailability().isOffered;
   const canCollect = isNfcOffered && card?.isPhysical && card.status === 'active';
   const status = getTopUpStatus(topUp);
   const purchasePath = `/purchases/${topUp.id}`;

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,8 @@ export function DateInput({ label, value, onChange }: DateInputProps): ReactElem
   const pickerProps = {
     mode: 'date',
     value: parseISO(value),
-    onValueChange: (_event: unknown, date: Date) => onChange(format(date, 'yyyy-MM-dd')),
+    onValueChange: (_event: unknown, date: Date) =>
+      onChange(formatISO(date, { representation: 'date' })),
   } as const;
 
   if (Platform.OS === 'ios') {

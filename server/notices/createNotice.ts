@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import type { NoticeContent } from './noticeContent';
 
@@ -22,6 +23,9 @@ export async function createNotice(db: Database, notice: NewNotice, now: Date): 
       topUpId: notice.topUpId ?? null,
       createdAt: now,
       nextDeliveryAt: now,
+      nextPushAt: sql`(
+        SELECT ${now}::timestamptz FROM users WHERE id = ${notice.userId} AND push_token IS NOT NULL
+      )`,
     })
     .onConflict((conflict) => conflict.doNothing())
     .execute();

@@ -1,5 +1,5 @@
 import pMap from 'p-map';
-import { buildNextAttemptSql } from '../backOff';
+import { claimDueRows } from '../claimDueRows';
 import type { ServerContext, WorkerTask } from '../context';
 import type { Database } from '../db/database';
 import { SECOND_MS } from '../time';
@@ -35,24 +35,13 @@ export const gatewayDeletionTask: WorkerTask = {
   name: 'gateway-method-deletions',
   intervalMs: 5 * SECOND_MS,
   async run(context) {
-    const now = context.clock.now();
-    const deletions = await context.db
-      .with('due', (db) =>
-        db
-          .selectFrom('gatewayMethodDeletions')
-          .select('gatewayMethodId as dueId')
-          .where('nextAttemptAt', '<=', now)
-          .orderBy('nextAttemptAt')
-          .limit(context.settings.workerConcurrency)
-          .forUpdate()
-          .skipLocked(),
-      )
-      .updateTable('gatewayMethodDeletions')
-      .from('due')
-      .set({ nextAttemptAt: buildNextAttemptSql(now, MIN_RETRY_DELAY_MS) })
-      .whereRef('gatewayMethodId', '=', 'dueId')
-      .returning('gatewayMethodId')
-      .execute();
+    const deletions = await claimDueRows(context.db, context.clock.now(), {
+      table: 'gatewayMethodDeletions',
+      keyColumn: 'gatewayMethodId',
+      dueColumn: 'nextAttemptAt',
+      limit: context.settings.workerConcurrency,
+      minDelayMs: MIN_RETRY_DELAY_MS,
+    });
     await pMap(deletions, ({ gatewayMethodId }) => deleteAtGateway(context, gatewayMethodId));
     return deletions.length > 0;
   },

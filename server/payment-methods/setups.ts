@@ -4,7 +4,7 @@ import type { Language } from '../../domain/limits';
 import type { PaymentMethodSetup } from '../../domain/schemas/account';
 import { lockUser } from '../account/users';
 import { consumeRateLimit, type RateLimit } from '../auth/rateLimit';
-import { buildNextAttemptSql } from '../backOff';
+import { claimDueRows } from '../claimDueRows';
 import type { ServerContext, WorkerTask } from '../context';
 import type { Database } from '../db/database';
 import type { PaymentMethodSetupRow } from '../db/tables/accounts';
@@ -135,24 +135,13 @@ export const paymentMethodSetupTask: WorkerTask = {
   name: 'payment-method-setups',
   intervalMs: SECOND_MS,
   async run(context) {
-    const now = context.clock.now();
-    const setups = await context.db
-      .with('due', (db) =>
-        db
-          .selectFrom('paymentMethodSetups')
-          .select('paymentId as dueId')
-          .where('nextAttemptAt', '<=', now)
-          .orderBy('nextAttemptAt')
-          .limit(context.settings.workerConcurrency)
-          .forUpdate()
-          .skipLocked(),
-      )
-      .updateTable('paymentMethodSetups')
-      .from('due')
-      .set({ nextAttemptAt: buildNextAttemptSql(now, MIN_POLL_DELAY_MS) })
-      .whereRef('paymentId', '=', 'dueId')
-      .returningAll('paymentMethodSetups')
-      .execute();
+    const setups = await claimDueRows(context.db, context.clock.now(), {
+      table: 'paymentMethodSetups',
+      keyColumn: 'paymentId',
+      dueColumn: 'nextAttemptAt',
+      limit: context.settings.workerConcurrency,
+      minDelayMs: MIN_POLL_DELAY_MS,
+    });
     await pMap(setups, (setup) => advanceSetup(context, setup), { stopOnError: false });
     return setups.length > 0;
   },

@@ -58,8 +58,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     CREATE INDEX top_ups_unfinished ON top_ups (user_id) WHERE state IN ('pending_payment', 'paid');
     CREATE UNIQUE INDEX top_ups_one_open_automatic ON top_ups (card_number, kind)
       WHERE channel = 'auto' AND state IN ('pending_payment', 'paid', 'pending_card');
-    CREATE INDEX top_ups_due ON top_ups (next_attempt_at, sequence)
+    CREATE INDEX top_ups_due ON top_ups (state, next_attempt_at, sequence)
       WHERE next_attempt_at IS NOT NULL;
+    CREATE INDEX top_ups_captures ON top_ups (user_id, paid_at, sequence) WHERE paid_at IS NOT NULL;
+    CREATE INDEX top_ups_refunds ON top_ups (user_id, refunded_at, sequence)
+      WHERE refunded_at IS NOT NULL;
+    CREATE INDEX top_ups_by_event_time ON top_ups USING brin (paid_at, applied_at, refunded_at);
     CREATE INDEX top_ups_in_review ON top_ups (sequence) WHERE review_reason IS NOT NULL;
 
     -- A row, not a sequence: a sequence leaves a gap when a transaction rolls back.

@@ -13,7 +13,11 @@ type NullableJson<Value> = ColumnType<Value | null, string | null | undefined, s
 
 /** Why a top-up is listed for staff. */
 export type ReviewReason =
-  'payment_status_unrecognized' | 'capture_mismatch' | 'refund_failed' | 'nfc_in_doubt';
+  | 'payment_status_unrecognized'
+  | 'capture_mismatch'
+  | 'refund_failed'
+  | 'order_missing'
+  | 'nfc_in_doubt';
 
 export interface PaymentOptions {
   language: Language;
@@ -43,7 +47,6 @@ interface TopUpsTable {
   /** For an automatic renewal, the last day of the pass that it follows. */
   renewedPassExpiry: CalendarDate | null;
   state: Generated<TopUpState>;
-  /** Set when a cancellation is requested, and cleared if the top-up is delivered regardless. */
   failureReason: FailureReason | null;
   reviewReason: ReviewReason | null;
   paymentId: string;

@@ -1,0 +1,16 @@
+import { sql, type RawBuilder } from 'kysely';
+import { OPEN_STATES } from '../../domain/topUpRules';
+
+/** Literals, not parameters, so that a prepared statement can use the partial indexes. */
+export const IS_OPEN_SQL = `state IN (${OPEN_STATES.map((state) => `'${state}'`).join(', ')})`;
+export const isOpenTopUp = sql.raw<boolean>(IS_OPEN_SQL);
+
+/** The right side of `= ANY(...)`. Unlike `IN`, it is one statement for every list length. */
+export function matchAny<Value>(values: readonly Value[]): RawBuilder<Value> {
+  return sql`ANY(${values})`;
+}
+
+/** SQL that formats the timestamptz `column` as `Date.prototype.toISOString` does. */
+export function toIsoSql(column: string): string {
+  return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

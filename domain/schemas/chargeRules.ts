@@ -13,6 +13,7 @@ const pauseReasonSchema = z.enum([
   'amount_not_allowed',
   'price_changed',
   'not_eligible',
+  'renewal_cancelled',
   'card_lost',
   'monthly_limit_reached',
   'service_suspended',

@@ -20,6 +20,9 @@ import { eventFeedTask } from './operator/eventFeed';
 import { paymentMethodReminderTask } from './payment-methods/expiryReminders';
 import { gatewayDeletionTask } from './payment-methods/gatewayDeletions';
 import { paymentMethodSetupTask } from './payment-methods/setups';
+import { registerPhotoRoutes } from './photos/photoRoutes';
+import { registerReceiptRoutes } from './receipts/receiptRoutes';
+import { registerStatementRoutes } from './statements/statementRoutes';
 import { registerStaticRoutes } from './text/staticRoutes';
 import { TOP_UP_TASKS } from './topups/advanceTopUp';
 import { registerGatewayRoutes } from './topups/gatewayRoutes';
@@ -38,9 +41,13 @@ export const ROUTE_GROUPS: RegisterRoutes[] = [
   registerTopUpRoutes,
   registerGatewayRoutes,
   registerNfcRoutes,
+  registerPhotoRoutes,
+  registerReceiptRoutes,
+  registerStatementRoutes,
   registerNoticeRoutes,
-registerPasskeyRoutes,
-registerPasskeyPageRoutes];
+  registerPasskeyRoutes,
+  registerPasskeyPageRoutes,
+];
 
 /** In the order in which work flows from one task to the next. */
 export const WORKER_TASKS: WorkerTask[] = [
@@ -54,4 +61,5 @@ export const WORKER_TASKS: WorkerTask[] = [
   serviceNoticeFanOutTask,
   ...NOTICE_DELIVERY_TASKS,
   nfcPruneTask,
-authPruneTask];
+  authPruneTask,
+];

@@ -2,15 +2,22 @@ import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import type { Api } from '../http/api';
 
-/** Serves the file at `/static/<file name>`, from memory. */
-export async function registerStaticFile(
+const CONTENT_TYPES_BY_PATH = {
+  'page.css': 'text/css; charset=utf-8',
+  'logo.svg': 'image/svg+xml',
+  '../../assets/fonts/PlusJakartaSans-Regular.ttf': 'font/ttf',
+  '../../assets/fonts/PlusJakartaSans-Bold.ttf': 'font/ttf',
+};
+
+/** Serves `content` at `/static/<fileName>`. */
+export function registerStaticContent(
   api: Api,
-  fileUrl: URL,
+  fileName: string,
   contentType: string,
-): Promise<void> {
-  const content = await readFile(fileUrl);
+  content: Buffer | string,
+): void {
   api.get(
-    `/static/${basename(fileUrl.pathname)}`,
+    `/static/${fileName}`,
     { config: { isPublic: true }, schema: { hide: true } },
     async (_request, reply) =>
       reply.header('cache-control', 'public, max-age=300').type(contentType).send(content),
@@ -19,13 +26,8 @@ export async function registerStaticFile(
 
 /** Serves the files that every page loads. */
 export async function registerStaticRoutes(api: Api): Promise<void> {
-  const contentTypesByPath = {
-    'page.css': 'text/css; charset=utf-8',
-    'logo.svg': 'image/svg+xml',
-    '../../assets/fonts/PlusJakartaSans-Regular.ttf': 'font/ttf',
-    '../../assets/fonts/PlusJakartaSans-Bold.ttf': 'font/ttf',
-  };
-  for (const [path, contentType] of Object.entries(contentTypesByPath)) {
-    await registerStaticFile(api, new URL(path, import.meta.url), contentType);
+  for (const [path, contentType] of Object.entries(CONTENT_TYPES_BY_PATH)) {
+    const content = await readFile(new URL(path, import.meta.url));
+    registerStaticContent(api, basename(path), contentType, content);
   }
 }

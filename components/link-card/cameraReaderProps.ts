@@ -1,0 +1,6 @@
+import type { OperatorConfig } from '../../domain/schemas/config';
+
+export interface CameraReaderProps {
+  config: OperatorConfig;
+  onMountError: () => void;
+}

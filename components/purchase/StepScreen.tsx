@@ -1,0 +1,70 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
+
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { goBackOrHome } from '../../utils/goBackOrHome';
+import { TOP_UP_STEPS, type TopUpStep } from '../../utils/topUpDraft';
+import { OfflineBanner } from '../shell/OfflineBanner';
+import type { Action } from '../ui/action';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+import { RefusalBanner } from './RefusalBanner';
+import { StepIndicator } from './StepIndicator';
+import type { StepProps } from './stepProps';
+
+interface StepScreenProps extends Pick<StepProps, 'card' | 'onChange'> {
+  step: TopUpStep;
+  action: Action;
+  children: ReactNode;
+}
+
+/** The frame of a Top Up step: progress, warnings, the main button, and Back to the previous step. */
+export function StepScreen({
+  card,
+  step,
+  action,
+  onChange,
+  children,
+}: StepScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const previousStep = TOP_UP_STEPS[TOP_UP_STEPS.indexOf(step) - 1];
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || !previousStep) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onChange({ step: previousStep });
+        return true;
+      });
+      return () => subscription.remove();
+    }, [previousStep, onChange]),
+  );
+
+  return (
+    <Screen
+      title={t('purchase.title')}
+      onBack={previousStep ? () => onChange({ step: previousStep }) : goBackOrHome}
+      header={<StepIndicator currentStep={step} />}
+      footer={
+        <>
+          <RefusalBanner />
+          <Button {...action} size="large" disabled={action.disabled || isOffline} />
+        </>
+      }
+    >
+      <OfflineBanner />
+      {card.lostAt !== null && (
+        <Banner
+          kind="warning"
+          title={t('purchase.lost.title')}
+          message={t('purchase.lost.message')}
+        />
+      )}
+      {children}
+    </Screen>
+  );
+}

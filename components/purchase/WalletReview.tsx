@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatMoney } from '../../utils/money';
+import { Banner } from '../ui/Banner';
+import { FactRow } from '../ui/FactRow';
+import { OrderSummary } from './OrderSummary';
+import { ReviewScreen, type ReviewProps } from './ReviewScreen';
+
+export function WalletReview(props: ReviewProps & { amountCents: number }): ReactElement {
+  const { card, draft, amountCents } = props;
+  const { t } = useTranslation();
+  const pendingCents = card.pendingTopUps
+    .filter(({ kind }) => kind === 'wallet')
+    .reduce((sum, topUp) => sum + topUp.amountCents, 0);
+
+  return (
+    <ReviewScreen {...props}>
+      <OrderSummary
+        kind="wallet"
+        title={t('topUps.walletTitle')}
+        amountCents={amountCents}
+        cardAlias={card.alias}
+        cardNumber={card.number}
+      >
+        <FactRow
+          label={t('purchase.review.channel')}
+          value={t(`purchase.channel.${draft.channel}.summary`)}
+        />
+        <FactRow
+          label={t('purchase.review.balanceAfter')}
+          value={formatMoney(card.walletBalanceCents + pendingCents + amountCents)}
+        />
+      </OrderSummary>
+      {pendingCents > 0 && (
+        <Banner message={t('purchase.review.pending', { amount: formatMoney(pendingCents) })} />
+      )}
+    </ReviewScreen>
+  );
+}

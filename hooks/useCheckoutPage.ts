@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { openCheckoutPage } from '../services/checkoutPage';
+import { acknowledgePurchase } from '../stores/purchaseStore';
+import { getTopUpResource } from '../stores/topUpsStore';
+import { useAction } from './useAction';
+
+export const CHECKOUT_RETURN_PATH = 'checkout-return';
+
+/** Opens the gateway's page: unprompted for a purchase that the rider has just made, or on `open`. */
+export function useCheckoutPage(topUpId: string): { isOpen: boolean; open: () => void } {
+  const { run, isBusy } = useAction(
+    async () => {
+      const topUpResource = getTopUpResource(topUpId);
+      const checkoutUrl = topUpResource.getData()?.checkoutUrl;
+      if (!checkoutUrl) return;
+      await openCheckoutPage(checkoutUrl, CHECKOUT_RETURN_PATH);
+      topUpResource.invalidate();
+      await topUpResource.load();
+    },
+    { toastOnError: true },
+  );
+
+  const openIfNew = useEffectEvent((isNew: boolean) => isNew && run());
+  useEffect(() => {
+    void acknowledgePurchase(topUpId).then((isNew) => openIfNew(isNew));
+  }, [topUpId]);
+
+  return { isOpen: isBusy, open: run };
+}

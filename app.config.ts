@@ -5,7 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { LANGUAGES } from './domain/limits';
 import permissionReasons from './locales/permissions/en.json';
-import { colors, fontFamilies, iconFontFamily } from './utils/theme';
+import { colors, fontNames } from './utils/theme';
 
 const APPLICATION_ID = 'app.saldika';
 /** The ISO 7816 application identifier of the transit card. iOS reads only the listed ones. */
@@ -24,7 +24,7 @@ const BLOCKED_ANDROID_PERMISSIONS = [
 /** `rootPath` is the path of this directory, relative to the Expo project that uses the config. */
 export function createAppConfig(rootPath: string): ExpoConfig {
   const imagePath = `${rootPath}/assets/images`;
-  const fontPaths = [...Object.values(fontFamilies), iconFontFamily].map(
+  const fontPaths = Object.values(fontNames).map(
     (family) => `${rootPath}/assets/fonts/${family}.ttf`,
   );
 
@@ -57,8 +57,7 @@ export function createAppConfig(rootPath: string): ExpoConfig {
     },
     web: { output: 'single', favicon: `${imagePath}/favicon.png`, themeColor: colors.primary },
     plugins: [
-      // Lazy routes break the development server's web page, so only production uses them.
-      ['expo-router', { asyncRoutes: { web: 'production', default: false }, sitemap: false }],
+      ['expo-router', { sitemap: false }],
       [
         'expo-camera',
         {

@@ -14,9 +14,13 @@ function readSourceFiles(directory: string): string[] {
     .map((fileName) => readFileSync(path.join(directory, fileName), 'utf8'));
 }
 
-/** Returns the code point of each Ionicons glyph whose name is a string literal in the app's source. */
-export function findUsedIconGlyphs(): Record<string, number> {
+/** Returns the character of each Ionicons glyph whose name is a string literal in the app's source. */
+export function findUsedIconGlyphs(): Record<string, string> {
   const source = SOURCE_DIRECTORIES.flatMap(readSourceFiles).join('\n');
   const literals = new Set(source.match(QUOTED_NAME_PATTERN));
-  return Object.fromEntries(Object.entries(ioniconsGlyphs).filter(([name]) => literals.has(name)));
+  return Object.fromEntries(
+    Object.entries(ioniconsGlyphs)
+      .filter(([name]) => literals.has(name))
+      .map(([name, codePoint]) => [name, String.fromCodePoint(codePoint)]),
+  );
 }

@@ -3,16 +3,16 @@ import path from 'node:path';
 
 import subsetFont from 'subset-font';
 
-import { fontFamilies, iconFontFamily } from '../utils/theme';
+import { fontNames } from '../utils/theme';
 import { findUsedIconGlyphs } from './iconGlyphs';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/fonts');
 
 const SOURCE_WEIGHTS = {
-  [fontFamilies.regular]: '400Regular',
-  [fontFamilies.medium]: '500Medium',
-  [fontFamilies.semibold]: '600SemiBold',
-  [fontFamilies.bold]: '700Bold',
+  [fontNames.regular]: '400Regular',
+  [fontNames.medium]: '500Medium',
+  [fontNames.semibold]: '600SemiBold',
+  [fontNames.bold]: '700Bold',
 };
 
 /** Latin-1 and common punctuation. The system font draws any other character. */
@@ -43,9 +43,9 @@ async function subsetFonts(): Promise<void> {
 
   const glyphs = findUsedIconGlyphs();
   await writeSubset(
-    iconFontFamily,
+    fontNames.icons,
     '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf',
-    String.fromCodePoint(...Object.values(glyphs)),
+    Object.values(glyphs).join(''),
   );
   await writeFile(
     path.join(OUTPUT_DIRECTORY, 'iconGlyphs.json'),

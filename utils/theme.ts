@@ -1,3 +1,5 @@
+import { getFontStack } from './fontStack';
+
 export const colors = {
   primary: '#2376D8',
   primaryDark: '#17508F',
@@ -85,16 +87,23 @@ export const motion = {
   pulseOpacity: 0.4,
 } as const;
 
-/** The font file selects the weight. Never set `fontWeight`: Android and browsers synthesise it. */
-export const fontFamilies = {
+/** The files in assets/fonts. Android selects a font by file name and iOS by the same PostScript name. */
+export const fontNames = {
   regular: 'PlusJakartaSans-Regular',
   medium: 'PlusJakartaSans-Medium',
   semibold: 'PlusJakartaSans-SemiBold',
   bold: 'PlusJakartaSans-Bold',
+  icons: 'Ionicons',
+} as const;
+
+/** The font file selects the weight. Never set `fontWeight`: Android and browsers synthesise it. */
+export const fontFamilies = {
+  regular: getFontStack(fontNames.regular),
+  medium: getFontStack(fontNames.medium),
+  semibold: getFontStack(fontNames.semibold),
+  bold: getFontStack(fontNames.bold),
 } as const;
 export type FontWeight = keyof typeof fontFamilies;
-
-export const iconFontFamily = 'Ionicons';
 
 export const textStyles = {
   display: { fontSize: 34, lineHeight: 44, fontFamily: fontFamilies.bold },

@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ReceiptCard } from '../../components/receipts/ReceiptCard';
 import { ReceiptFilters } from '../../components/receipts/ReceiptFilters';
-import { ReceiptList } from '../../components/receipts/ReceiptList';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
+import { PagedFlatList } from '../../components/shell/PagedFlatList';
 import { ResourceView } from '../../components/shell/ResourceView';
 import { NoTopUps } from '../../components/top-ups/NoTopUps';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -74,9 +75,11 @@ export default function ReceiptsRoute(): ReactElement {
         onSearchTextChange={setSearchText}
         cardFilter={cardFilter}
       />
-      <ReceiptList
+      <PagedFlatList
         key={`${cardId}:${query}`}
         list={topUps.data}
+        renderItem={({ item }) => <ReceiptCard topUp={item} />}
+        loadMoreErrorTitle={t('receipts.loadMoreFailed')}
         refreshing={refresh.isBusy}
         onRefresh={refresh.run}
         onLoadMore={listResource.loadMore}

@@ -26,7 +26,7 @@ export async function listEvents(
   limit: number,
 ): Promise<EventPage> {
   if (cursor !== null && !/^\d{1,9}$/.test(cursor)) {
-    throw new ControlError(400, 'cursor is not a position in the event feed');
+    throw new ControlError(422, 'cursor is not a position in the event feed');
   }
   const startPosition = Number(cursor ?? 0);
   const rows = await db

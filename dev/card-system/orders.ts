@@ -108,7 +108,7 @@ export async function listLoadedOrders(
   { from, to, cursor }: OperationBody<'listLoadedOrders'>,
 ): Promise<OperationReply<'listLoadedOrders'>> {
   if (!idSchema.nullable().safeParse(cursor).success) {
-    throw new ControlError(400, 'cursor is not an order id');
+    throw new ControlError(422, 'cursor is not an order id');
   }
   const rows = await db
     .selectFrom('card_system.orders as orders')

@@ -1,0 +1,99 @@
+import type { CardNumberFormat } from '../../../domain/cardNumber';
+import { detectLines } from './detectLines';
+import { extractNumber, isDigit, parseDigits } from './extractNumber';
+import { computeMean, enclosePoints, getCorners, type Region } from './geometry';
+import type { OcrModels } from './models';
+import { readWrappedDigits } from './readWrappedDigits';
+import { recognizeLine, recognizeUprightLine, type TextLine } from './recognizeLine';
+import type { RgbImage } from './sampleRegion';
+
+const DETECTION_PIXELS = 640;
+const CLOSE_UP_DETECTION_PIXELS = 832;
+const MAX_LINES_PER_PASS = 6;
+/** Bounds on the aspect ratio of a line that holds a number, for each digit of that number. */
+const MIN_ASPECT_RATIO_PER_DIGIT = 0.2;
+const MAX_ASPECT_RATIO_PER_DIGIT = 1.6;
+/** Space kept around the detected text in the close-up, as a fraction of its longer side. */
+const CLOSE_UP_MARGIN = 0.2;
+
+/** A line is recognized again, in these crops, if its digit count is within this of a number's. */
+const MAX_DIGIT_COUNT_ERROR = 2;
+const RETRY_CROPS = [
+  { heightScale: 0.8, horizontalScale: 1.2 },
+  { heightScale: 1.25, horizontalScale: 1.4 },
+];
+
+interface Search {
+  models: OcrModels;
+  image: RgbImage;
+  format: CardNumberFormat;
+}
+
+async function readNumberAt(
+  { models, image, format }: Search,
+  region: Region,
+  otherRegions: Region[],
+): Promise<string | null> {
+  async function parseLine(line: TextLine): Promise<string | null> {
+    const wrappedDigits = await readWrappedDigits(line, otherRegions, (other) =>
+      recognizeLine(models, image, other),
+    );
+    return wrappedDigits ? parseDigits(wrappedDigits, format) : extractNumber(line.glyphs, format);
+  }
+
+  const line = await recognizeUprightLine(models, image, region);
+  let number = await parseLine(line);
+  const digitCount = line.glyphs.filter(isDigit).length;
+  if (Math.abs(digitCount - format.cardNumberLength) > MAX_DIGIT_COUNT_ERROR) return number;
+  for (const { heightScale, horizontalScale } of RETRY_CROPS) {
+    const crop = { ...line.region, height: line.region.height * heightScale };
+    number ??= await parseLine(await recognizeLine(models, image, crop, horizontalScale));
+  }
+  return number;
+}
+
+async function searchLines(search: Search, lines: Region[]): Promise<string | null> {
+  const candidates = lines.filter(({ width, height }) => {
+    const ratio = width / height / search.format.cardNumberLength;
+    return ratio > MIN_ASPECT_RATIO_PER_DIGIT && ratio < MAX_ASPECT_RATIO_PER_DIGIT;
+  });
+  for (const line of candidates.slice(0, MAX_LINES_PER_PASS)) {
+    const otherLines = lines.filter((other) => other !== line);
+    const number = await readNumberAt(search, line, otherLines);
+    if (number) return number;
+  }
+  return null;
+}
+
+/** Returns the part of the photo that holds `lines`, rotated so that most text is horizontal. */
+function getCloseUpView(lines: Region[]): Region {
+  // Doubling the angles makes opposite directions equal.
+  const sine = computeMean(lines.map(({ angle, width }) => Math.sin(2 * angle) * width));
+  const cosine = computeMean(lines.map(({ angle, width }) => Math.cos(2 * angle) * width));
+  const bounds = enclosePoints(lines.flatMap(getCorners), Math.atan2(sine, cosine) / 2);
+  const margin = CLOSE_UP_MARGIN * Math.max(bounds.width, bounds.height);
+  return { ...bounds, width: bounds.width + 2 * margin, height: bounds.height + 2 * margin };
+}
+
+function rotateViewQuarterTurn(view: Region): Region {
+  return { ...view, width: view.height, height: view.width, angle: view.angle + Math.PI / 2 };
+}
+
+/** Returns the first valid card number in `image`, trying larger text first, or null. */
+export async function findCardNumber(search: Search): Promise<string | null> {
+  const { models, image } = search;
+  const { width, height } = image;
+  const fullView = { center: { x: width / 2, y: height / 2 }, width, height, angle: 0 };
+  const lines = await detectLines(models, image, fullView, DETECTION_PIXELS);
+  const closeUpView = lines.length > 0 ? getCloseUpView(lines) : fullView;
+
+  async function searchView(view: Region, longSidePixels: number): Promise<string | null> {
+    return searchLines(search, await detectLines(models, image, view, longSidePixels));
+  }
+
+  return (
+    (await searchLines(search, lines)) ??
+    (await searchView(closeUpView, CLOSE_UP_DETECTION_PIXELS)) ??
+    (await searchView(rotateViewQuarterTurn(closeUpView), DETECTION_PIXELS))
+  );
+}

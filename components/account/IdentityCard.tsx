@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { User } from '../../domain/schemas/account';
+import { formatDate } from '../../utils/dates';
+import { colors, radii } from '../../utils/theme';
+import { Panel } from '../ui/Panel';
+import { Text } from '../ui/Text';
+
+const AVATAR_SIZE = 56;
+
+export function IdentityCard({ user }: { user: User }): ReactElement {
+  const { t } = useTranslation();
+  const [initial] = user.email.toUpperCase();
+
+  return (
+    <Panel accessible style={styles.panel}>
+      <View aria-hidden style={styles.avatar}>
+        <Text variant="title" color="inverse" maxFontSizeMultiplier={1}>
+          {initial}
+        </Text>
+      </View>
+      <View style={styles.texts}>
+        <Text variant="subheading" color="accent">
+          {user.email}
+        </Text>
+        <Text variant="bodySmall" color="secondary">
+          {t('account.memberSince', { date: formatDate(user.createdAt) })}
+        </Text>
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', alignItems: 'center' },
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    borderRadius: radii.full,
+    backgroundColor: colors.primary,
+  },
+  texts: { flex: 1 },
+});

@@ -1,3 +1,4 @@
+import { registerAccountRoutes } from './account/accountRoutes';
 import { registerAuthRoutes } from './auth/authRoutes';
 import { registerPasskeyPageRoutes } from './auth/passkeys/pageRoutes';
 import { registerPasskeyRoutes } from './auth/passkeys/passkeyRoutes';
@@ -19,6 +20,7 @@ import { registerCatalogRoutes } from './operator/catalogRoutes';
 import { eventFeedTask } from './operator/eventFeed';
 import { paymentMethodReminderTask } from './payment-methods/expiryReminders';
 import { gatewayDeletionTask } from './payment-methods/gatewayDeletions';
+import { registerPaymentMethodRoutes } from './payment-methods/paymentMethodRoutes';
 import { paymentMethodSetupTask } from './payment-methods/setups';
 import { registerPhotoRoutes } from './photos/photoRoutes';
 import { registerReceiptRoutes } from './receipts/receiptRoutes';
@@ -47,6 +49,8 @@ export const ROUTE_GROUPS: RegisterRoutes[] = [
   registerNoticeRoutes,
   registerPasskeyRoutes,
   registerPasskeyPageRoutes,
+  registerAccountRoutes,
+  registerPaymentMethodRoutes,
 ];
 
 /** In the order in which work flows from one task to the next. */

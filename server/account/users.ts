@@ -1,5 +1,5 @@
 import type { Language } from '../../domain/limits';
-import type { NotificationSettings, User } from '../../domain/schemas/account';
+import type { User } from '../../domain/schemas/account';
 import type { Database } from '../db/database';
 import type { UserRow } from '../db/tables/accounts';
 import { ApiError } from '../http/apiError';
@@ -63,7 +63,7 @@ export async function upsertUser(
 export async function updateUser(
   db: Database,
   userId: string,
-  changes: NotificationSettings & { language?: Language },
+  changes: Partial<Omit<UserRow, 'id' | 'email' | 'createdAt'>>,
 ): Promise<User> {
   if (Object.keys(changes).length === 0) return getUser(db, userId);
   const row = await db

@@ -1,5 +1,5 @@
 import type { SignIn } from '../../domain/schemas/auth';
-import { getUser } from '../account/users';
+import { getUser, lockUser } from '../account/users';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import type { SessionRow } from '../db/tables/accounts';
@@ -64,13 +64,16 @@ export async function createSession(trx: Database, userId: string, now: Date): P
 
 /** Revokes the tokens of the session, and the push token that it registered. */
 export async function endSession(db: Database, session: SessionKey): Promise<void> {
-  await db
-    .updateTable('users')
-    .set({ pushToken: null, pushSessionId: null })
-    .where('id', '=', session.userId)
-    .where('pushSessionId', '=', session.id)
-    .execute();
-  await db.deleteFrom('sessions').where('id', '=', session.id).execute();
+  await db.transaction().execute(async (trx) => {
+    await lockUser(trx, session.userId);
+    await trx
+      .updateTable('users')
+      .set({ pushToken: null, pushSessionId: null })
+      .where('id', '=', session.userId)
+      .where('pushSessionId', '=', session.id)
+      .execute();
+    await trx.deleteFrom('sessions').where('id', '=', session.id).execute();
+  });
 }
 
 /** Returns the successor of `refreshToken`, or null if that successor was already used. */

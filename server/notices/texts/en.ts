@@ -29,6 +29,8 @@ const PAUSE_EXPLANATIONS: Record<PauseReason, string> = {
     'The price of the pass has changed, so we charged nothing. Check the new price, and turn it on again if you agree.',
   not_eligible:
     'This pass can no longer be loaded onto the card, so we charged nothing. Choose another pass, or contact the operator.',
+  renewal_cancelled:
+    'This period’s renewal was cancelled or refunded. Buy the next pass yourself, then turn it on again.',
   card_lost: 'The card was reported lost. Mark it as found to resume.',
   monthly_limit_reached:
     'It has reached your monthly limit. It resumes next month, or sooner if you raise the limit.',

@@ -32,6 +32,8 @@ const PAUSE_EXPLANATIONS: Record<PauseReason, string> = {
     'El precio del abono ha cambiado, así que no te hemos cobrado nada. Revisa el nuevo precio y vuelve a activarla si estás de acuerdo.',
   not_eligible:
     'Este abono ya no se puede cargar en la tarjeta, así que no te hemos cobrado nada. Elige otro abono o contacta con el operador.',
+  renewal_cancelled:
+    'La renovación de este periodo se ha cancelado o reembolsado. Compra tú el próximo abono y vuelve a activarla.',
   card_lost: 'La tarjeta se ha marcado como perdida. Márcala como encontrada para reanudarla.',
   monthly_limit_reached:
     'Ha alcanzado tu límite mensual. Se reanudará el mes que viene, o antes si subes el límite.',

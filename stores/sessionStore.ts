@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import type { SignIn } from '../domain/schemas/auth';
 import { revokeSession } from '../services/api/auth';
 import { getDeviceServices } from '../services/deviceServices';
+import { deleteSharedFiles } from '../services/files/fileSharing';
 import { clearAccountCaches } from '../services/storage/accountCache';
 import {
   credentialsStore,
@@ -16,6 +17,7 @@ import { selectLanguage } from './languageStore';
 import { overviewResource } from './overviewStore';
 
 onSignOut(() => void clearAccountCaches());
+onSignOut(deleteSharedFiles);
 
 export function useIsSignedIn(): boolean {
   return useStore(credentialsStore, ({ credentials }) => credentials !== null);

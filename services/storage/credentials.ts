@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import type { SignIn } from '../../domain/schemas/auth';
 import { getDeviceServices } from '../deviceServices';
 
-const STORAGE_KEY = 'saldika.credentials';
+export const CREDENTIALS_KEY = 'saldika.credentials';
 
 export type Credentials = { userId: string; accessToken: string; refreshToken: string };
 
@@ -18,7 +18,7 @@ export function getCredentials(): Credentials | null {
 
 /** Replaces the in-memory copy with the stored one, which another browser tab may have changed. */
 export async function loadCredentials(): Promise<Credentials | null> {
-  const json = await getDeviceServices().storage.secrets.getItem(STORAGE_KEY);
+  const json = await getDeviceServices().storage.secrets.getItem(CREDENTIALS_KEY);
   const credentials = json === null ? null : (JSON.parse(json) as Credentials);
   credentialsStore.setState({ credentials });
   return credentials;
@@ -26,11 +26,11 @@ export async function loadCredentials(): Promise<Credentials | null> {
 
 export async function saveCredentials({ user, accessToken, refreshToken }: SignIn): Promise<void> {
   const credentials = { userId: user.id, accessToken, refreshToken };
-  await getDeviceServices().storage.secrets.setItem(STORAGE_KEY, JSON.stringify(credentials));
+  await getDeviceServices().storage.secrets.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
   credentialsStore.setState({ credentials });
 }
 
 export async function deleteCredentials(): Promise<void> {
-  await getDeviceServices().storage.secrets.removeItem(STORAGE_KEY);
+  await getDeviceServices().storage.secrets.removeItem(CREDENTIALS_KEY);
   credentialsStore.setState({ credentials: null });
 }

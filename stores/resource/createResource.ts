@@ -54,6 +54,8 @@ export function createResource<Data>({
   }));
   // Only the reply to this request is applied; every other one has been superseded.
   let currentRequest: Promise<void> | null = null;
+  // A reply that was requested before a change may not include it, so it is requested again.
+  let hasChangedSinceRequest = false;
 
   onSignOut(() => {
     currentRequest = null;
@@ -88,17 +90,16 @@ export function createResource<Data>({
   function loadFrom(fetchFromSource: () => Promise<Data>): Promise<void> {
     // A superseded request resolves with its successor, so that callers wait for the data.
     const request: Promise<void> = fetchFromSource().then(
-      (data) => (request === currentRequest ? setData(data) : (currentRequest ?? undefined)),
+      (data) => {
+        if (request !== currentRequest) return currentRequest ?? undefined;
+        return hasChangedSinceRequest ? loadFrom(fetchData) : setData(data);
+      },
       (error) => (request === currentRequest ? setError(error) : (currentRequest ?? undefined)),
     );
     currentRequest = request;
+    hasChangedSinceRequest = false;
     store.setState({ isLoading: true });
     return request;
-  }
-
-  /** A reply that was requested before a change may not include that change. */
-  function restartCurrentRequest(): void {
-    if (currentRequest) void loadFrom(fetchData);
   }
 
   return {
@@ -114,11 +115,11 @@ export function createResource<Data>({
         store.setState({ data: update(data) });
         saveToCache();
       }
-      restartCurrentRequest();
+      hasChangedSinceRequest = true;
     },
     invalidate() {
       store.setState({ isStale: true, error: null });
-      restartCurrentRequest();
+      hasChangedSinceRequest = true;
     },
   };
 }

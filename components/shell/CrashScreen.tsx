@@ -1,0 +1,32 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { space } from '../../utils/theme';
+import { ErrorState } from '../ui/ErrorState';
+import { Wash } from '../ui/Wash';
+import { AppColumn } from './AppColumn';
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  // React caches the failed download of a lazy route, so a browser has to reload the page.
+  const handleRetry = Platform.OS === 'web' ? () => location.reload() : retry;
+
+  return (
+    <AppColumn>
+      <Wash />
+      <View style={styles.content}>
+        <ErrorState
+          title={t('common.crash.title')}
+          message={t('common.crash.hint')}
+          onRetry={handleRetry}
+        />
+      </View>
+    </AppColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, justifyContent: 'center', padding: space.lg },
+});

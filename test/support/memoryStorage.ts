@@ -1,0 +1,18 @@
+import type { DeviceStorage } from '../../types/device';
+
+function createKeyValueStorage() {
+  const items = new Map<string, string>();
+  return {
+    getItem: async (key: string) => items.get(key) ?? null,
+    setItem: async (key: string, value: string) => void items.set(key, value),
+    removeItem: async (key: string) => void items.delete(key),
+    getAllKeys: async () => [...items.keys()],
+  };
+}
+
+export function createMemoryStorage(): DeviceStorage {
+  return {
+    secrets: { ...createKeyValueStorage(), runExclusive: (task) => task() },
+    cache: createKeyValueStorage(),
+  };
+}

@@ -1,13 +1,16 @@
-// @types/subset-font lacks the `keepFeatures` and `noHinting` options.
+// @types/subset-font lacks most of these options.
 declare module 'subset-font' {
+  export interface SubsetOptions {
+    targetFormat?: 'sfnt';
+    keepAllGlyphs?: boolean;
+    keepFeatures?: string[];
+    dropTables?: string[];
+    noHinting?: boolean;
+    preserveNameIds?: number[];
+  }
   export default function subsetFont(
     font: Buffer,
     text: string,
-    options: {
-      targetFormat: 'sfnt';
-      keepFeatures: string[];
-      noHinting: boolean;
-      preserveNameIds: number[];
-    },
+    options: SubsetOptions,
   ): Promise<Buffer>;
 }

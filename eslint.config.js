@@ -51,7 +51,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     ignores: ['test/**'],
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',

@@ -1,4 +1,4 @@
-import { IPv6, isValid as isValidAddress, process as parseAddress } from 'ipaddr.js';
+import * as ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/apiError';
@@ -78,8 +78,8 @@ export async function consumeDistinctRateLimit(
 /** Identifies a client by its IPv4 address, or by its IPv6 network, in which it owns every address. */
 export function getClientKey(ipAddress: string): string {
   // A proxy may forward an identifier that is not an address, such as "unknown".
-  if (!isValidAddress(ipAddress)) return ipAddress;
-  const address = parseAddress(ipAddress);
+  if (!ipaddr.isValid(ipAddress)) return ipAddress;
+  const address = ipaddr.process(ipAddress);
   if (address.kind() === 'ipv4') return address.toString();
-  return IPv6.networkAddressFromCIDR(`${address}/${SUBSCRIBER_PREFIX_LENGTH}`).toString();
+  return ipaddr.IPv6.networkAddressFromCIDR(`${address}/${SUBSCRIBER_PREFIX_LENGTH}`).toString();
 }

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { basename } from 'node:path';
+import { basename, join } from 'node:path';
 import type { Api } from '../http/api';
 
 const CONTENT_TYPES_BY_PATH = {
@@ -27,7 +27,7 @@ export function registerStaticContent(
 /** Serves the files that every page loads. */
 export async function registerStaticRoutes(api: Api): Promise<void> {
   for (const [path, contentType] of Object.entries(CONTENT_TYPES_BY_PATH)) {
-    const content = await readFile(new URL(path, import.meta.url));
+    const content = await readFile(join(__dirname, path));
     registerStaticContent(api, basename(path), contentType, content);
   }
 }

@@ -1,4 +1,4 @@
-import { fileURLToPath } from 'node:url';
+import { join } from 'node:path';
 import { build } from 'esbuild';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
@@ -17,7 +17,7 @@ import { PAGE_TEXTS } from './pageTexts';
 
 async function bundlePageScript(): Promise<string> {
   const { outputFiles } = await build({
-    entryPoints: [fileURLToPath(new URL('browser/passkeyPage.ts', import.meta.url))],
+    entryPoints: [join(__dirname, 'browser/passkeyPage.ts')],
     bundle: true,
     minify: true,
     target: 'es2020',

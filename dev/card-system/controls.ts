@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { OperatorConfig, PassProduct } from '../../domain/schemas/config';
 import type { CardSnapshot } from '../../server/gateways/cardSystem';
 import { ControlError } from '../stand-in/controlError';
-import { getCardBooks, getOrderBooks, type CardBooks, type OrderBooks } from './books';
+import {
+  getCardBooks,
+  getOrderBooks,
+  listOrderBooks,
+  type CardBooks,
+  type OrderBooks,
+} from './books';
 import type { SweepCalendar } from './calendarSweep';
 import { assignCardFields, type CardFields } from './cardFields';
 import { issueCard, listCardRecords } from './cards';
@@ -36,6 +42,7 @@ export interface CardSystemControls {
   /** Covers all cards if `number` is omitted. */
   getCardBooks(number?: string): Promise<CardBooks>;
   getOrderBooks(orderId: string): Promise<OrderBooks>;
+  listOrderBooks(): Promise<OrderBooks[]>;
 }
 
 function createUnknownCardError(): ControlError {
@@ -106,5 +113,6 @@ export function createControls(
     },
     getCardBooks: (number) => getCardBooks(context, number),
     getOrderBooks: (orderId) => getOrderBooks(context, orderId),
+    listOrderBooks: () => listOrderBooks(context),
   };
 }

@@ -28,7 +28,8 @@ export async function assertPhotoAccepted(photo: Uint8Array): Promise<void> {
 /** Returns null if the pixel data is corrupt or truncated. */
 export async function decodePhoto(photo: Uint8Array): Promise<RgbImage | null> {
   try {
-    const { data, info } = await sharp(photo, { autoOrient: true })
+    // The default level, `warning`, refuses the slightly irregular JPEGs of some cameras.
+    const { data, info } = await sharp(photo, { autoOrient: true, failOn: 'error' })
       .resize(MAX_DECODED_SIDE_PIXELS, MAX_DECODED_SIDE_PIXELS, {
         fit: 'inside',
         withoutEnlargement: true,

@@ -1,5 +1,6 @@
 import { parseCardNumber, type CardNumberFormat } from '../../../domain/cardNumber';
 import { normalizeDigitSequence } from '../../../domain/digits';
+import { computeMean } from './geometry';
 import type { Glyph } from './recognizeLine';
 
 /** Two misread digits can pass a check digit. Without one, a single misread digit passes. */
@@ -26,10 +27,10 @@ function getGaps(glyphs: Glyph[]): number[] {
   return glyphs.slice(1).map((glyph, index) => glyph.x - glyphs[index]!.x);
 }
 
-/** Returns the median distance between consecutive glyphs. */
+/** Returns the mean distance between glyphs. The widest third of the gaps may separate groups. */
 export function getPitch(glyphs: Glyph[]): number {
   const gaps = getGaps(glyphs).sort((first, second) => first - second);
-  return gaps[Math.floor(gaps.length / 2)] ?? 0;
+  return computeMean(gaps.slice(0, Math.ceil((gaps.length * 2) / 3)));
 }
 
 /** Removes group separators, and corrects the confusions between a letter and a digit. */
@@ -42,7 +43,7 @@ export function normalizeGlyphs(glyphs: Glyph[]): Glyph[] {
   });
 }
 
-export function joinText(glyphs: Glyph[]): string {
+function joinText(glyphs: Glyph[]): string {
   return glyphs.map(({ text }) => text).join('');
 }
 

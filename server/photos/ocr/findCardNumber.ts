@@ -4,20 +4,23 @@ import { extractNumber, isDigit, parseDigits } from './extractNumber';
 import { computeMean, enclosePoints, getCorners, type Region } from './geometry';
 import type { OcrModels } from './models';
 import { readWrappedDigits } from './readWrappedDigits';
-import { recognizeLine, recognizeUprightLine, type TextLine } from './recognizeLine';
+import { recognizeLine, recognizeUprightLine, type Glyph, type TextLine } from './recognizeLine';
 import type { RgbImage } from './sampleRegion';
 
 const DETECTION_PIXELS = 640;
 const CLOSE_UP_DETECTION_PIXELS = 832;
-const MAX_LINES_PER_PASS = 6;
-/** Bounds on the aspect ratio of a line that holds a number, for each digit of that number. */
+/** The usual aspect ratio of a line with a number, for each digit of that number. */
 const MIN_ASPECT_RATIO_PER_DIGIT = 0.2;
 const MAX_ASPECT_RATIO_PER_DIGIT = 1.6;
+/** Lines recognized in one pass. Longer lines are slow to recognize, and are nearly always prose. */
+const MAX_LINE_COUNT = 6;
+const MAX_LONGER_LINE_COUNT = 1;
 /** Space kept around the detected text in the close-up, as a fraction of its longer side. */
 const CLOSE_UP_MARGIN = 0.2;
 
 /** A line is recognized again, in these crops, if its digit count is within this of a number's. */
 const MAX_DIGIT_COUNT_ERROR = 2;
+const CERTAIN_CONFIDENCE = 0.9;
 const RETRY_CROPS = [
   { heightScale: 0.8, horizontalScale: 1.2 },
   { heightScale: 1.25, horizontalScale: 1.4 },
@@ -29,35 +32,55 @@ interface Search {
   format: CardNumberFormat;
 }
 
+function isNearMiss({ glyphs }: TextLine, { cardNumberLength }: CardNumberFormat): boolean {
+  const digits = glyphs.filter(isDigit);
+  const certainDigits = digits.filter(({ confidence }) => confidence >= CERTAIN_CONFIDENCE);
+  // Another crop of a longer number could lose a digit, and so turn it into a valid one.
+  if (certainDigits.length > cardNumberLength) return false;
+  return Math.abs(digits.length - cardNumberLength) <= MAX_DIGIT_COUNT_ERROR;
+}
+
 async function readNumberAt(
   { models, image, format }: Search,
   region: Region,
   otherRegions: Region[],
 ): Promise<string | null> {
-  async function parseLine(line: TextLine): Promise<string | null> {
-    const wrappedDigits = await readWrappedDigits(line, otherRegions, (other) =>
+  const line = await recognizeUprightLine(models, image, region);
+
+  async function parseGlyphs(glyphs: Glyph[]): Promise<string | null> {
+    const wrappedDigits = await readWrappedDigits({ ...line, glyphs }, otherRegions, (other) =>
       recognizeLine(models, image, other),
     );
-    return wrappedDigits ? parseDigits(wrappedDigits, format) : extractNumber(line.glyphs, format);
+    return wrappedDigits ? parseDigits(wrappedDigits, format) : extractNumber(glyphs, format);
   }
 
-  const line = await recognizeUprightLine(models, image, region);
-  let number = await parseLine(line);
-  const digitCount = line.glyphs.filter(isDigit).length;
-  if (Math.abs(digitCount - format.cardNumberLength) > MAX_DIGIT_COUNT_ERROR) return number;
+  let number = await parseGlyphs(line.glyphs);
+  if (!isNearMiss(line, format)) return number;
   for (const { heightScale, horizontalScale } of RETRY_CROPS) {
     const crop = { ...line.region, height: line.region.height * heightScale };
-    number ??= await parseLine(await recognizeLine(models, image, crop, horizontalScale));
+    number ??= await parseGlyphs(
+      (await recognizeLine(models, image, crop, horizontalScale)).glyphs,
+    );
   }
   return number;
 }
 
+/** Keeps the order of `lines`. */
+function selectCandidates(lines: Region[], { cardNumberLength }: CardNumberFormat): Region[] {
+  const getRatio = ({ width, height }: Region): number => width / height / cardNumberLength;
+  const isLonger = (line: Region): boolean => getRatio(line) > MAX_ASPECT_RATIO_PER_DIGIT;
+  const usualLines = lines.filter(
+    (line) => getRatio(line) > MIN_ASPECT_RATIO_PER_DIGIT && !isLonger(line),
+  );
+  const candidates = new Set([
+    ...usualLines.slice(0, MAX_LINE_COUNT),
+    ...lines.filter(isLonger).slice(0, MAX_LONGER_LINE_COUNT),
+  ]);
+  return lines.filter((line) => candidates.has(line));
+}
+
 async function searchLines(search: Search, lines: Region[]): Promise<string | null> {
-  const candidates = lines.filter(({ width, height }) => {
-    const ratio = width / height / search.format.cardNumberLength;
-    return ratio > MIN_ASPECT_RATIO_PER_DIGIT && ratio < MAX_ASPECT_RATIO_PER_DIGIT;
-  });
-  for (const line of candidates.slice(0, MAX_LINES_PER_PASS)) {
+  for (const line of selectCandidates(lines, search.format)) {
     const otherLines = lines.filter((other) => other !== line);
     const number = await readNumberAt(search, line, otherLines);
     if (number) return number;

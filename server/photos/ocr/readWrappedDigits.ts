@@ -2,8 +2,8 @@ import { getPitch, isDigit, normalizeGlyphs } from './extractNumber';
 import { computeSizeRatio, toLocalPoint, type Region } from './geometry';
 import type { Glyph, TextLine } from './recognizeLine';
 
-const MAX_HEIGHT_RATIO = 1.35;
-const MAX_PITCH_RATIO = 1.35;
+const MAX_HEIGHT_RATIO = 1.6;
+const MAX_PITCH_RATIO = 1.3;
 const MIN_LINE_DIGIT_COUNT = 3;
 
 // Multiples of the line height.

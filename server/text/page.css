@@ -45,6 +45,7 @@ main {
   width: min(100% - 32px, 420px);
   margin: clamp(24px, 12vh, 120px) auto 24px;
   padding: 32px 20px 20px;
+  border: 1px solid #e4e4e7;
   border-radius: 16px;
   background: #ffffff;
 }

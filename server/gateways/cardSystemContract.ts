@@ -111,7 +111,8 @@ export const OPERATIONS = {
     summary: 'Cancel an order',
     description:
       'Cancels an `accepted` order, and returns any other unchanged. An unknown id is recorded as ' +
-      '`cancelled`. Saldika refunds a `cancelled` order, so it must never be loaded.',
+      '`cancelled`. Saldika refunds a `cancelled` order, so it must never be loaded. While a bus ' +
+      'may still hold the order, leave it `accepted`, and Saldika asks again.',
     reply: z.object({ order: orderSchema }),
   },
   listLoadedOrders: {

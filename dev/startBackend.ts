@@ -5,7 +5,6 @@ import { createPool } from '../server/db/pool';
 import { createGateways } from '../server/gateways/createGateways';
 import { createLogger } from '../server/logger';
 import type { ServerSettings } from '../server/serverSettings';
-import { SECOND_MS } from '../server/time';
 import { createConsole } from './console/createConsole';
 import { createPhones } from './console/phones';
 import { getPublicHostname, LOOPBACK_HOST, startListening } from './stand-in/httpServer';
@@ -17,7 +16,6 @@ import {
 } from './startStandIns';
 
 const DEFAULT_POOL_SIZE = 8;
-const DEFAULT_GATEWAY_TIMEOUT_MS = 3 * SECOND_MS;
 
 export interface BackendOptions extends Partial<StandInOptions> {
   databaseUrl: string;
@@ -32,6 +30,8 @@ export interface BackendOptions extends Partial<StandInOptions> {
   isWorkerPolling?: boolean;
   /** Returns what is handed to `createServer`, to wrap a gateway or change a setting. */
   mapDependencies?(dependencies: ServerDependencies): ServerDependencies;
+  /** Runs before the API listens, so that no client sees half of the data. */
+  seedData?(standIns: StandIns, server: Server): Promise<void>;
 }
 
 export interface Backend extends StandIns {
@@ -42,16 +42,16 @@ export interface Backend extends StandIns {
   runDueWork(): Promise<void>;
 }
 
-function createDevSettings(publicUrl: string, appUrls: string[] = []): ServerSettings {
+export function createDevSettings(publicUrl: string, appUrls: string[] = []): ServerSettings {
   return {
     publicUrl,
     appUrls: ['saldika://', ...appUrls],
     secretKey: 'the-secret-key-of-the-development-server',
     trustedProxies: [],
     receiptIssuer: {
-      name: 'Consorcio de Transportes de Valdemar',
+      name: 'Regional Transit',
       taxId: 'Q0000000J',
-      address: 'Plaza de la Estación 1, 00001 Valdemar',
+      address: 'Plaza de la Estación 1, 28000 Madrid',
       taxRateBasisPoints: 1000,
     },
     workerConcurrency: 8,
@@ -65,12 +65,11 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     host = LOOPBACK_HOST,
     poolSize = DEFAULT_POOL_SIZE,
     logger = createLogger('error'),
-    gatewayTimeoutMs = DEFAULT_GATEWAY_TIMEOUT_MS,
     isWorkerPolling = true,
     mapDependencies = (dependencies) => dependencies,
   } = options;
   const standIns = await startStandIns({ ...options, poolSize, logger });
-  const gateways = createGateways(getGatewaySettings(standIns, gatewayTimeoutMs));
+  const gateways = createGateways(getGatewaySettings(standIns, options.gatewayTimeoutMs));
   const phones = createPhones(standIns.cardSystem.controls);
   const pool = createPool(options.databaseUrl, poolSize, logger);
   const port = options.port || (await getPort({ host }));
@@ -80,6 +79,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const server = await createServer(
     mapDependencies({ pool, clock, logger, settings, ...gateways.clients, pushSender: phones }),
   );
+  await options.seedData?.(standIns, server);
   const apiUrl = await startListening(server.api, host, port);
   payments.webhooks.setTargetUrl(`${apiUrl}/payments/webhook`);
   if (isWorkerPolling) server.worker.start();

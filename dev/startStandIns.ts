@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import { createPool } from '../server/db/pool';
 import type { GatewaySettings } from '../server/gateways/createGateways';
+import { SECOND_MS } from '../server/time';
 import {
   startCardSystemStandIn,
   type CardSystemStandIn,
@@ -10,6 +11,8 @@ import { startMailInbox, type MailInbox } from './mail/startMailInbox';
 import { startPayments, type PaymentsStandIn } from './payments/startPayments';
 import type { DeliverWebhook } from './payments/webhookSender';
 import type { FaultSwitch } from './stand-in/faults';
+
+const DEFAULT_TIMEOUT_MS = 3 * SECOND_MS;
 
 export interface StandInOptions {
   databaseUrl: string;
@@ -63,7 +66,10 @@ export async function startStandIns(options: StandInOptions): Promise<StandIns> 
 }
 
 /** Returns the settings that point the production clients at `standIns`. */
-export function getGatewaySettings(standIns: StandIns, timeoutMs: number): GatewaySettings {
+export function getGatewaySettings(
+  standIns: StandIns,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): GatewaySettings {
   const { cardSystem, payments, mail } = standIns;
   const { apiKey, webhookSecret } = payments;
   return {

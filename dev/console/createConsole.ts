@@ -4,6 +4,7 @@ import { createHttpServer } from '../stand-in/httpServer';
 import { registerCardRoutes } from './cardRoutes';
 import type { ConsoleContext } from './context';
 import { registerEnvironmentRoutes } from './environmentRoutes';
+import { registerPageRoutes } from './page/pageRoutes';
 import { registerPaymentRoutes } from './paymentRoutes';
 import { registerPhoneRoutes } from './phoneRoutes';
 
@@ -18,5 +19,6 @@ export async function createConsole(context: ConsoleContext): Promise<Api> {
   registerCardRoutes(api, context);
   registerPaymentRoutes(api, context);
   registerPhoneRoutes(api, context);
+  await registerPageRoutes(api, context);
   return api;
 }

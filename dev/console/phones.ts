@@ -11,7 +11,7 @@ const MAX_QUEUED_PUSH_COUNT = 50;
 
 /** The last command that the chip executes before the card is pulled away. Its response is lost. */
 const LAST_COMMAND_HEADERS = {
-  before_commit: COMMAND_HEADERS.stage,
+  before_commit: COMMAND_HEADERS.authenticate,
   after_commit: COMMAND_HEADERS.commit,
 };
 
@@ -24,7 +24,7 @@ export const phoneChangesSchema = z
     removeCardAt: z
       .enum(['before_commit', 'after_commit'])
       .nullable()
-      .describe('Pulls the card away once, during the next write'),
+      .describe('Pulls the card away once, during the next session'),
   })
   .partial();
 

@@ -1,0 +1,23 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { LOOPBACK_HOST } from './stand-in/httpServer';
+import type { Backend } from './startBackend';
+
+/** Starts Expo's dev server in this workspace, whose entry hands the app its stand-ins. */
+export function startExpo(backend: Backend, host: string, port: number): ChildProcess {
+  const hostType = host === LOOPBACK_HOST ? 'localhost' : 'lan';
+  const options = ['--web', '--port', String(port), '--host', hostType];
+  // Node runs the CLI directly, because npx would not pass a signal on to it.
+  return spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', ...options], {
+    cwd: __dirname,
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      EXPO_PUBLIC_API_URL: backend.apiUrl,
+      EXPO_PUBLIC_DEV_CONSOLE_URL: backend.consoleUrl,
+      // Expo otherwise calls its servers, and advertises this machine on the local network.
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_BONJOUR: '0',
+    },
+  });
+}

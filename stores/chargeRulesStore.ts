@@ -9,6 +9,7 @@ import {
   putPassRenewalRule,
 } from '../services/api/chargeRules';
 import { hasErrorCode } from '../utils/apiError';
+import { refreshCardDetail } from './cardDetailStore';
 import { cardsResource } from './cardsStore';
 import { overviewResource } from './overviewStore';
 import { getPassProductsResource } from './passesStore';
@@ -53,7 +54,7 @@ export async function saveAutoRecharge(
   try {
     getAutoRechargeResource(cardId).setData(await putAutoRechargeRule(cardId, request));
   } finally {
-    invalidateRuleEffects();
+    refreshRuleEffects(cardId);
   }
 }
 
@@ -64,12 +65,17 @@ export async function savePassRenewal(cardId: string, request: PassRenewalReques
     if (hasErrorCode(error, 'pass_price_changed')) getPassProductsResource(cardId).invalidate();
     throw error;
   } finally {
-    invalidateRuleEffects();
+    refreshRuleEffects(cardId);
   }
 }
 
 /** A saved rule can fire at once, and a request whose reply was lost may have saved it too. */
-function invalidateRuleEffects(): void {
-  cardsResource.invalidate();
+function refreshRuleEffects(cardId: string): void {
   overviewResource.invalidate();
+  // The stored cards come first, so that the new status shows even if the card system is down.
+  cardsResource.invalidate();
+  cardsResource
+    .load()
+    .then(() => refreshCardDetail(cardId))
+    .catch(() => undefined);
 }

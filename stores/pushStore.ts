@@ -3,10 +3,12 @@ import { create } from 'zustand';
 import type { Notice } from '../domain/schemas/notices';
 import { putPushToken } from '../services/api/account';
 import type { PushPermission, PushService } from '../types/push';
+import { getCardLinksResource } from './cardSharingStore';
 import { cardsResource } from './cardsStore';
 import { invalidateNotices } from './noticesStore';
 import { overviewResource } from './overviewStore';
 import { pushToast } from './toastStore';
+import { getTopUpResource } from './topUpsStore';
 import { updateStoredUser } from './userStore';
 
 /** `permission` stays null when the entry point handed in no push service. */
@@ -31,5 +33,8 @@ export function receiveNotice(notice: Notice): void {
   if (notice.userId !== overviewResource.getData()?.user.id) return;
   invalidateNotices();
   cardsResource.invalidate();
+  if (notice.cardId) getCardLinksResource(notice.cardId).invalidate();
+  // Loading a top-up also updates every list that shows it.
+  if (notice.topUpId) void getTopUpResource(notice.topUpId).load();
   pushToast(notice.title, 'info');
 }

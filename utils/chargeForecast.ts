@@ -6,8 +6,10 @@ import { getRemainingCapacityCents, type AmountLimits } from '../domain/topUpRul
 
 const AUTO_RECHARGE_INTERVAL_MS = 24 * 60 * 60_000;
 
-/** `deferred`: the balance is below the threshold, but a safeguard holds the charge back for now. */
-export type AutoRechargeForecast = 'notDue' | 'deferred' | 'immediate';
+/** When the next charge happens. Every kind but `notDue` has the balance below the threshold. */
+export type AutoRechargeForecast =
+  | { kind: 'notDue' | 'immediate' | 'afterPendingTopUp' | 'nextMonth' }
+  | { kind: 'afterInterval'; dueAt: string };
 
 /** Predicts what the server does when `rule` is saved as enabled. */
 export function forecastAutoRecharge(
@@ -16,20 +18,25 @@ export function forecastAutoRecharge(
   limits: AmountLimits,
   serverTime: string,
 ): AutoRechargeForecast {
-  if (!canBeCharged(card) || card.walletBalanceCents >= rule.thresholdCents) return 'notDue';
+  if (!canBeCharged(card) || card.walletBalanceCents >= rule.thresholdCents) {
+    return { kind: 'notDue' };
+  }
+  if (rule.chargedThisMonthCents + rule.topUpCents > (rule.monthlyLimitCents ?? Infinity)) {
+    return { kind: 'nextMonth' };
+  }
 
   const hasOpenAutoTopUp = card.pendingTopUps.some(
     ({ kind, channel }) => kind === 'wallet' && channel === 'auto',
   );
-  const hasFiredRecently =
-    rule.lastTriggeredAt !== null &&
-    Date.parse(serverTime) - Date.parse(rule.lastTriggeredAt) < AUTO_RECHARGE_INTERVAL_MS;
-  const exceedsMonthlyLimit =
-    rule.chargedThisMonthCents + rule.topUpCents > (rule.monthlyLimitCents ?? Infinity);
   const exceedsBalanceCap = rule.topUpCents > getRemainingCapacityCents(card, limits);
-  return hasOpenAutoTopUp || hasFiredRecently || exceedsMonthlyLimit || exceedsBalanceCap
-    ? 'deferred'
-    : 'immediate';
+  if (hasOpenAutoTopUp || exceedsBalanceCap) return { kind: 'afterPendingTopUp' };
+
+  const dueAtMs = rule.lastTriggeredAt
+    ? Date.parse(rule.lastTriggeredAt) + AUTO_RECHARGE_INTERVAL_MS
+    : 0;
+  return dueAtMs > Date.parse(serverTime)
+    ? { kind: 'afterInterval', dueAt: new Date(dueAtMs).toISOString() }
+    : { kind: 'immediate' };
 }
 
 /** True if the server buys the next pass as soon as a renewal rule is saved as enabled. */

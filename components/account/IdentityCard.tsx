@@ -12,6 +12,7 @@ const AVATAR_SIZE = 56;
 
 export function IdentityCard({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
+  const [localPart] = user.email.split('@');
   const [initial] = user.email.toUpperCase();
 
   return (
@@ -22,10 +23,13 @@ export function IdentityCard({ user }: { user: User }): ReactElement {
         </Text>
       </View>
       <View style={styles.texts}>
-        <Text variant="subheading" color="accent">
+        <Text aria-hidden variant="heading" color="heading" numberOfLines={1}>
+          {localPart}
+        </Text>
+        <Text variant="bodySmall" color="label">
           {user.email}
         </Text>
-        <Text variant="bodySmall" color="secondary">
+        <Text variant="caption" color="secondary">
           {t('account.memberSince', { date: formatDate(user.createdAt) })}
         </Text>
       </View>

@@ -56,7 +56,7 @@ function TripHistory({ card }: { card: Card }): ReactElement {
       }
       getRowProps={({ at, line, stop, fareCents }) => ({
         icon: 'bus-outline',
-        title: [t('cardDetail.trips.line', { line }), stop].filter(Boolean).join(' · '),
+        title: stop ? `${line} · ${stop}` : line,
         subtitle: formatRelativeDateTime(at),
         value: formatSignedMoney(-fareCents),
         valueColor: fareCents > 0 ? 'danger' : 'secondary',

@@ -27,7 +27,7 @@ export function CardSettings({ card }: { card: Card }): ReactElement {
       <SectionHeading title={t('cardDetail.settings')} />
       <Panel variant="ruled">
         <ListRow
-          icon="pencil-outline"
+          icon="create-outline"
           title={t('cardDetail.rename.action')}
           disabled={isOffline}
           onPress={() => setOpenDialog('rename')}

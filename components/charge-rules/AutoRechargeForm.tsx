@@ -14,6 +14,7 @@ import {
   type RuleAmounts,
 } from '../../utils/autoRechargeForm';
 import { forecastAutoRecharge, type AutoRechargeForecast } from '../../utils/chargeForecast';
+import { formatDateTime } from '../../utils/dates';
 import { formatMoneyShort } from '../../utils/money';
 import { space } from '../../utils/theme';
 import { Panel } from '../ui/Panel';
@@ -43,9 +44,9 @@ export function AutoRechargeForm({
     name: ['threshold', 'topUp', 'monthlyLimit', 'paymentMethodId'],
   });
   const amounts = parseAmountFields({ threshold, topUp, monthlyLimit }, config);
-  const forecast = amounts.ok
+  const forecast: AutoRechargeForecast = amounts.ok
     ? forecastAutoRecharge(card, { ...rule, ...amounts.value }, config, serverTime)
-    : 'notDue';
+    : { kind: 'notDue' };
 
   function saveRule(enabled: boolean): Promise<void> {
     // Only turning the rule off gets here with invalid fields, and then keeps the saved amounts.
@@ -77,7 +78,7 @@ export function AutoRechargeForm({
             : t('autoRecharge.wallet.invalidSummary')
         }
         chargeCents={amounts.ok ? amounts.value.topUpCents : undefined}
-        isDue={forecast === 'immediate'}
+        isDue={forecast.kind === 'immediate'}
         saveRule={saveRule}
       >
         <Panel style={styles.fields}>
@@ -123,9 +124,10 @@ function describeRule(
           ...values,
           limit: formatMoneyShort(monthlyLimitCents),
         });
-  return forecast === 'notDue'
-    ? summary
-    : `${summary} ${t(`autoRecharge.wallet.forecast.${forecast}`, values)}`;
+  if (forecast.kind === 'notDue') return summary;
+
+  const time = forecast.kind === 'afterInterval' ? formatDateTime(forecast.dueAt) : undefined;
+  return `${summary} ${t(`autoRecharge.wallet.forecast.${forecast.kind}`, { ...values, time })}`;
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { PauseReason } from '../../domain/schemas/chargeRules';
 import type { TopUpKind } from '../../domain/schemas/topUps';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -20,6 +21,20 @@ import { PaymentMethodField } from './PaymentMethodField';
 import type { ChargeRule, RuleFields, RuleFormProps } from './ruleFormProps';
 import { RuleStatusPanel } from './RuleStatusPanel';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+
+/** Another payment method fixes these, so that field comes first. */
+const PAYMENT_PAUSE_REASONS: (PauseReason | null)[] = [
+  'payment_declined',
+  'authentication_required',
+  'payment_method_expired',
+  'payment_method_removed',
+];
+/** Saving alone does not end these. */
+const EXTERNAL_PAUSE_REASONS: PauseReason[] = [
+  'card_lost',
+  'monthly_limit_reached',
+  'service_suspended',
+];
 
 interface RuleScreenProps extends Pick<RuleFormProps<ChargeRule>, 'card' | 'rule' | 'methods'> {
   ruleKind: TopUpKind;
@@ -68,16 +83,22 @@ export function RuleScreen({
     if (isSaved) router.dismissTo(`/cards/${card.id}`);
   }, [isSaved, card.id]);
 
+  function getSaveLabel(): string {
+    if (isEnabled && isDue && chargeCents && rule.pauseReason !== 'service_suspended') {
+      return t('autoRecharge.saveAndPay', { amount: formatMoneyShort(chargeCents) });
+    }
+    const isResuming = rule.pauseReason && !EXTERNAL_PAUSE_REASONS.includes(rule.pauseReason);
+    return t(isResuming ? 'autoRecharge.saveAndResume' : 'common.save');
+  }
+
+  const isPaymentFirst = PAYMENT_PAUSE_REASONS.includes(rule.pauseReason);
+  const paymentField = <PaymentMethodField methods={methods} isRequired={chargeCents !== 0} />;
   const errorMessage = (isEnabled && errors.paymentMethodId?.message) || save.errorMessage;
   const footer = (
     <>
       {errorMessage && <FieldError message={errorMessage} />}
       <Button
-        label={
-          isEnabled && isDue && chargeCents
-            ? t('autoRecharge.saveAndPay', { amount: formatMoneyShort(chargeCents) })
-            : t('common.save')
-        }
+        label={getSaveLabel()}
         busy={save.isBusy}
         disabled={isOffline}
         onPress={() => save.run(isEnabled)}
@@ -94,7 +115,7 @@ export function RuleScreen({
         <Banner
           kind="warning"
           title={t('autoRecharge.otherAccount.title')}
-          message={t('autoRecharge.otherAccount.holderHint')}
+          message={t(`autoRecharge.otherAccount.${card.role === 'holder' ? 'holderHint' : 'hint'}`)}
         />
       )}
       <RuleStatusPanel
@@ -103,8 +124,9 @@ export function RuleScreen({
         summary={summary}
         onTurnOff={() => save.run(false)}
       />
+      {isPaymentFirst && paymentField}
       {children}
-      <PaymentMethodField methods={methods} isRequired={chargeCents !== 0} />
+      {!isPaymentFirst && paymentField}
       <UnsavedChangesGuard isActive={isDirty && !isSaved} />
     </Screen>
   );

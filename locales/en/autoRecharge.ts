@@ -3,6 +3,7 @@ export const autoRecharge = {
   turnOff: 'Turn off',
   whenResumed: 'Once it resumes',
   saveAndPay: 'Save and pay {{amount}} now',
+  saveAndResume: 'Save and resume',
   payWith: 'Pay with',
   noMethod: 'Add a payment method first.',
   unselectedMethod: 'your bank card',
@@ -42,8 +43,10 @@ export const autoRecharge = {
     forecast: {
       immediate:
         'It’s already below {{threshold}}, so we’ll charge {{amount}} as soon as you save.',
-      deferred:
-        'It’s already below {{threshold}}, so the next charge comes as soon as those limits and any pending top-up allow.',
+      afterPendingTopUp: 'Nothing more is charged until what’s pending has reached the card.',
+      nextMonth: 'That leaves no room for another charge until next month.',
+      afterInterval:
+        'The next one can’t come before {{time}}, so top up yourself if you need to ride sooner.',
     },
   },
   pass: {

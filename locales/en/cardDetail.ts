@@ -15,7 +15,6 @@ export const cardDetail = {
   activity: 'Activity',
   tabs: { appTopUps: 'App top-ups', trips: 'Trips', cardTopUps: 'Card top-ups' },
   trips: {
-    line: 'Line {{line}}',
     emptyTitle: 'No trips yet',
     emptyHint: 'The last {{limit}} trips made with this card appear here.',
   },
@@ -125,7 +124,9 @@ export const cardDetail = {
     notAllowed: 'Only the card’s holder, or whoever pays for it automatically, can change this.',
     refundTitle: 'Get your money back',
     refundHint: 'Cancel what hasn’t reached the card yet, before someone else uses it on a bus.',
-    blockTitle: 'Block the card',
+    blockTitle: 'Tell the operator',
+    alreadyBlocked:
+      'The operator has blocked this card. To ask about a replacement, give them this number:',
     blockHint: 'The card keeps working until the operator blocks it. Give them this number:',
     found: {
       action: 'Found it',

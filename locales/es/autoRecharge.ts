@@ -3,6 +3,7 @@ export const autoRecharge = {
   turnOff: 'Desactivar',
   whenResumed: 'Cuando se reanude',
   saveAndPay: 'Guardar y pagar {{amount}} ahora',
+  saveAndResume: 'Guardar y reanudar',
   payWith: 'Pagar con',
   noMethod: 'Añade primero un método de pago.',
   unselectedMethod: 'tu tarjeta bancaria',
@@ -42,8 +43,10 @@ export const autoRecharge = {
     forecast: {
       immediate:
         'Ya está por debajo de {{threshold}}, así que cobraremos {{amount}} en cuanto guardes.',
-      deferred:
-        'Ya está por debajo de {{threshold}}, así que el próximo cobro llegará en cuanto lo permitan esos límites y las recargas pendientes.',
+      afterPendingTopUp: 'No cobraremos nada más hasta que lo pendiente llegue a la tarjeta.',
+      nextMonth: 'Con ese límite no habrá otro cobro hasta el mes que viene.',
+      afterInterval:
+        'El próximo cobro no será antes del {{time}}; recarga tú si necesitas viajar antes.',
     },
   },
   pass: {

@@ -15,7 +15,6 @@ export const cardDetail = {
   activity: 'Actividad',
   tabs: { appTopUps: 'Recargas en la app', trips: 'Viajes', cardTopUps: 'Recargas en tarjeta' },
   trips: {
-    line: 'Línea {{line}}',
     emptyTitle: 'Aún no hay viajes',
     emptyHint: 'Aquí verás los últimos {{limit}} viajes hechos con esta tarjeta.',
   },
@@ -127,7 +126,8 @@ export const cardDetail = {
     refundTitle: 'Recupera tu dinero',
     refundHint:
       'Cancela lo que aún no ha llegado a la tarjeta antes de que otra persona la use en un bus.',
-    blockTitle: 'Bloquea la tarjeta',
+    blockTitle: 'Avisa al operador',
+    alreadyBlocked: 'El operador ha bloqueado esta tarjeta. Para pedir otra, dale este número:',
     blockHint: 'La tarjeta sigue funcionando hasta que el operador la bloquee. Dale este número:',
     found: {
       action: 'La he encontrado',

@@ -23,7 +23,7 @@ export default function LostCardRoute(): ReactElement {
           {(card.lostAt !== null || !card.canReportLost) && <RefundOffer card={card} />}
           <SectionHeading title={t('cardDetail.lost.blockTitle')} />
           <Text variant="bodySmall" color="label">
-            {t('cardDetail.lost.blockHint')}
+            {t(`cardDetail.lost.${card.status === 'blocked' ? 'alreadyBlocked' : 'blockHint'}`)}
           </Text>
           <Text
             selectable

@@ -1,0 +1,62 @@
+import { expect, jest, test } from '@jest/globals';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { openAuthSessionAsync } from 'expo-web-browser';
+
+import { devConsole, signIn } from './support/backend';
+import { renderApp } from './support/renderApp';
+
+jest.mock('expo-web-browser', () => ({
+  ...jest.requireActual<object>('expo-web-browser'),
+  openAuthSessionAsync: jest.fn(),
+}));
+
+async function pressControl(role: string, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+test('Card Detail lists the trips of a physical card', async () => {
+  const rider = await signIn();
+  const card = await rider.linkNewCard({ walletBalanceCents: 1000 });
+  await devConsole.ride(card.number, 140);
+  await renderApp({ rider, path: `/cards/${card.id}` });
+
+  await pressControl('tab', 'Trips');
+
+  expect(await screen.findByText('-€1.40')).toBeTruthy();
+});
+
+test('an auto-recharge rule is saved with a method added in the in-app browser', async () => {
+  jest.mocked(openAuthSessionAsync).mockImplementation(async (checkoutUrl, returnUrl) => {
+    await devConsole.completeCheckout(checkoutUrl);
+    return { type: 'success', url: returnUrl! };
+  });
+  const rider = await signIn();
+  const card = await rider.linkNewCard({ walletBalanceCents: 2000 });
+  await renderApp({ rider, path: `/cards/${card.id}/auto-recharge` });
+
+  await pressControl('switch', 'Auto-recharge');
+  fireEvent.changeText(screen.getByLabelText('Top up by'), '25');
+  await pressControl('button', 'Add a payment method');
+  await screen.findByRole('radio', { name: /^Visa/, checked: true });
+  await pressControl('button', 'Save');
+
+  await screen.findByRole('button', { name: 'Auto-recharge, On' });
+  expect((await rider.get(`/cards/${card.id}/auto-recharge`)).body.topUpCents).toBe(2500);
+});
+
+test.each([
+  ['pass-renewal', 'Every 30 days'],
+  ['sharing', 'Only you have this card'],
+  ['lost', 'Report lost'],
+])('the %s screen renders', async (route, expectedText) => {
+  const rider = await signIn();
+  const card = await rider.linkNewCard({
+    isPersonalised: true,
+    passProductId: 'monthly-general',
+    passExpiry: '2099-01-01',
+  });
+
+  await renderApp({ rider, path: `/cards/${card.id}/${route}` });
+
+  expect(await screen.findByText(expectedText)).toBeTruthy();
+});

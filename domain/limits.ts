@@ -4,6 +4,7 @@ export const CURRENCY = 'EUR';
 export const LANGUAGES = ['en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const MAX_ALIAS_LENGTH = 40;
 export const MAX_CARDS_PER_ACCOUNT = 20;

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext, WorkerTask } from './context';
 import { GatewayError } from './gateways/gatewayError';
@@ -14,6 +15,7 @@ export interface Worker {
 export function createWorker(context: ServerContext, tasks: WorkerTask[]): Worker {
   const abortController = new AbortController();
   const { signal } = abortController;
+  setMaxListeners(tasks.length, signal);
   const lastBatchByTask = new Map<WorkerTask, Promise<boolean>>();
 
   async function runBatch(task: WorkerTask): Promise<boolean> {

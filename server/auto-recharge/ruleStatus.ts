@@ -6,26 +6,30 @@ export type RuleSummary = Pick<ChargeRuleRow, 'linkId' | 'kind' | 'isEnabled' | 
   limitReachedUntil: Date | string | null;
 };
 
-interface RuleView {
+interface RuleViewer {
   linkId: string;
   isSuspended: boolean;
   now: Date;
 }
 
-function getPauseReason(rule: RuleSummary, { isSuspended, now }: RuleView): PauseReason | null {
+function getPauseReason(rule: RuleSummary, { isSuspended, now }: RuleViewer): PauseReason | null {
   if (!rule.isEnabled) return rule.pauseReason;
   if (isSuspended) return 'service_suspended';
   const isLimitReached = rule.limitReachedUntil !== null && new Date(rule.limitReachedUntil) > now;
   return isLimitReached ? 'monthly_limit_reached' : null;
 }
 
-/** Returns the status that the account of `view.linkId` sees. A rule that cannot fire is paused. */
-export function getRuleStatus(rules: RuleSummary[], kind: TopUpKind, view: RuleView): RuleStatus {
-  const ownRule = rules.find((rule) => rule.kind === kind && rule.linkId === view.linkId);
+/** Returns the status that the account of `viewer.linkId` sees. A rule that cannot fire is paused. */
+export function getRuleStatus(
+  rules: RuleSummary[],
+  kind: TopUpKind,
+  viewer: RuleViewer,
+): RuleStatus {
+  const ownRule = rules.find((rule) => rule.kind === kind && rule.linkId === viewer.linkId);
   const isEnabledByOtherAccount = rules.some(
     (rule) => rule.kind === kind && rule.isEnabled && rule !== ownRule,
   );
-  const pauseReason = ownRule ? getPauseReason(ownRule, view) : null;
+  const pauseReason = ownRule ? getPauseReason(ownRule, viewer) : null;
   if (pauseReason) return { status: 'paused', pauseReason, isEnabledByOtherAccount };
   return { status: ownRule?.isEnabled ? 'active' : 'off', pauseReason, isEnabledByOtherAccount };
 }

@@ -1,46 +1,60 @@
 import type { AutoRechargeRule, PassRenewalRule } from '../../domain/schemas/chargeRules';
 import type { TopUpKind } from '../../domain/schemas/topUps';
-import { getCard } from '../cards/cardQueries';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import type { ChargeRuleRow } from '../db/tables/cards';
+import { createNotFoundError } from '../http/apiError';
 import { sumMonthlyCharges } from './monthlyLimit';
+import { listRules } from './ruleQueries';
+import { getRuleStatus } from './ruleStatus';
 
 const SUGGESTED_THRESHOLD_CENTS = 500;
 const SUGGESTED_TOP_UP_CENTS = 1000;
 
-type OwnRule = ChargeRuleRow & { lastTriggeredAt: Date | null };
-type CommonFields = Pick<
-  AutoRechargeRule,
-  'id' | 'enabled' | 'paymentMethodId' | 'lastTriggeredAt'
->;
-
-function findOwnRule(db: Database, linkId: string, kind: TopUpKind): Promise<OwnRule | undefined> {
-  return db
-    .selectFrom('chargeRules as rule')
-    .selectAll()
-    .select((eb) =>
-      eb
-        .selectFrom('topUps')
-        .select('createdAt')
-        .whereRef('topUps.cardNumber', '=', 'rule.cardNumber')
-        .whereRef('topUps.kind', '=', 'rule.kind')
-        .where('channel', '=', 'auto')
-        .orderBy('sequence', 'desc')
-        .limit(1)
-        .as('lastTriggeredAt'),
-    )
-    .where((eb) => eb.and({ linkId, kind }))
-    .executeTakeFirst();
+interface RuleView {
+  rule: ChargeRuleRow | undefined;
+  lastAutoRechargeAt: Date | null;
+  commonFields: Omit<PassRenewalRule, 'passProductId' | 'priceCents' | 'lastTriggeredAt'>;
 }
 
-function toCommonFields(rule: OwnRule | undefined): CommonFields {
+async function getRuleView(
+  { clock, db }: ServerContext,
+  userId: string,
+  linkId: string,
+  kind: TopUpKind,
+): Promise<RuleView> {
+  const card = await db
+    .selectFrom('cardLinks')
+    .innerJoin('cards', 'cards.number', 'cardLinks.cardNumber')
+    .crossJoin('systemState')
+    .select(['id', 'number', 'lastAutoRechargeAt', 'isAutoChargeSuspended'])
+    .where((eb) => eb.and({ id: linkId, userId, unlinkedAt: null }))
+    .executeTakeFirstOrThrow(createNotFoundError);
+  const rules = await listRules(db, card.number);
+  const rule = rules.find((candidate) => candidate.linkId === card.id && candidate.kind === kind);
+  const viewer = { linkId: card.id, isSuspended: card.isAutoChargeSuspended, now: clock.now() };
   return {
-    id: rule?.id ?? null,
-    enabled: rule?.isEnabled ?? false,
-    paymentMethodId: rule?.paymentMethodId ?? null,
-    lastTriggeredAt: rule?.lastTriggeredAt?.toISOString() ?? null,
+    rule,
+    lastAutoRechargeAt: card.lastAutoRechargeAt,
+    commonFields: {
+      ...getRuleStatus(rules, kind, viewer),
+      id: rule?.id ?? null,
+      cardId: card.id,
+      enabled: rule?.isEnabled ?? false,
+      paymentMethodId: rule?.paymentMethodId ?? null,
+    },
   };
+}
+
+async function findLastRenewalTime(db: Database, cardNumber: string): Promise<Date | undefined> {
+  const renewal = await db
+    .selectFrom('topUps')
+    .select('createdAt')
+    .where((eb) => eb.and({ cardNumber, kind: 'pass', channel: 'auto' }))
+    .orderBy('sequence', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return renewal?.createdAt;
 }
 
 export async function getAutoRecharge(
@@ -49,13 +63,16 @@ export async function getAutoRecharge(
   linkId: string,
 ): Promise<AutoRechargeRule> {
   const { catalog, clock, db } = context;
-  const card = await getCard(context, userId, linkId);
-  const rule = await findOwnRule(db, linkId, 'wallet');
+  const { rule, lastAutoRechargeAt, commonFields } = await getRuleView(
+    context,
+    userId,
+    linkId,
+    'wallet',
+  );
   const { minTopUpCents, timeZone } = await catalog.getConfig();
   return {
-    ...card.autoRecharge,
-    ...toCommonFields(rule),
-    cardId: card.id,
+    ...commonFields,
+    lastTriggeredAt: lastAutoRechargeAt?.toISOString() ?? null,
     thresholdCents: rule?.thresholdCents ?? SUGGESTED_THRESHOLD_CENTS,
     topUpCents: rule?.amountCents ?? Math.max(SUGGESTED_TOP_UP_CENTS, minTopUpCents),
     monthlyLimitCents: rule?.monthlyLimitCents ?? null,
@@ -68,12 +85,11 @@ export async function getPassRenewal(
   userId: string,
   linkId: string,
 ): Promise<PassRenewalRule> {
-  const card = await getCard(context, userId, linkId);
-  const rule = await findOwnRule(context.db, linkId, 'pass');
+  const { rule, commonFields } = await getRuleView(context, userId, linkId, 'pass');
+  const lastRenewalTime = rule && (await findLastRenewalTime(context.db, rule.cardNumber));
   return {
-    ...card.passRenewal,
-    ...toCommonFields(rule),
-    cardId: card.id,
+    ...commonFields,
+    lastTriggeredAt: lastRenewalTime?.toISOString() ?? null,
     passProductId: rule?.passProductId ?? null,
     priceCents: rule?.amountCents ?? null,
   };

@@ -61,7 +61,7 @@ function toPendingTopUps(openTopUps: OpenTopUp[], viewerId: string): PendingTopU
 function toCard(row: CardListRow, userId: string, now: Date): Card {
   const openTopUps = row.openTopUps ?? [];
   const rules = row.rules ?? [];
-  const ruleView = { linkId: row.id, isSuspended: row.isAutoChargeSuspended, now };
+  const viewer = { linkId: row.id, isSuspended: row.isAutoChargeSuspended, now };
   return {
     id: row.id,
     userId,
@@ -71,8 +71,8 @@ function toCard(row: CardListRow, userId: string, now: Date): Card {
     role: row.role,
     pendingTopUps: toPendingTopUps(openTopUps, userId),
     openWalletCents: sumWalletCents(openTopUps),
-    autoRecharge: getRuleStatus(rules, 'wallet', ruleView),
-    passRenewal: getRuleStatus(rules, 'pass', ruleView),
+    autoRecharge: getRuleStatus(rules, 'wallet', viewer),
+    passRenewal: getRuleStatus(rules, 'pass', viewer),
     lowBalanceAlertCents: row.lowBalanceAlertCents,
     lastTopUpCents: row.lastTopUpCents,
     lostAt: row.lostAt,

@@ -65,7 +65,9 @@ function interpretCapture(topUp: TopUpRow, payment: Payment, now: Date): StepRes
       cancelRequestedAt: null,
     },
     nextAttemptAt: now,
-    savedMethod: topUp.paymentOptions?.shouldSaveMethod ? payment.savedMethod : null,
+    // For a deleted account, storing the method queues its deletion at the gateway.
+    savedMethod:
+      topUp.paymentOptions?.shouldSaveMethod || !topUp.userId ? payment.savedMethod : null,
   };
 }
 

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { SignIn } from '../domain/schemas/auth';
+import { i18n } from '../locales/i18n';
 import { revokeSession } from '../services/api/auth';
 import { getDeviceServices } from '../services/deviceServices';
 import { deleteSharedFiles } from '../services/files/fileSharing';
@@ -15,9 +16,16 @@ import { onSignOut } from './accountScope';
 import { cardsResource } from './cardsStore';
 import { selectLanguage } from './languageStore';
 import { overviewResource } from './overviewStore';
+import { pushToast } from './toastStore';
+
+let isSignOutRequested = false;
 
 onSignOut(() => void clearAccountCaches());
 onSignOut(deleteSharedFiles);
+onSignOut(() => {
+  if (!isSignOutRequested) pushToast(i18n.t('errors.unauthorized'), 'info');
+  isSignOutRequested = false;
+});
 
 export function useIsSignedIn(): boolean {
   return useStore(credentialsStore, ({ credentials }) => credentials !== null);
@@ -46,6 +54,7 @@ export async function startSession(signIn: SignIn): Promise<void> {
 
 /** Signs out on this device only, for when the server has already ended the sign-in. */
 export async function endSession(): Promise<void> {
+  isSignOutRequested = true;
   await deleteCredentials();
 }
 

@@ -6,7 +6,7 @@ export const auth = {
       ride: 'Tap your card and ride',
     },
     emailAction: 'Continue with email',
-    reassurance: 'No password needed. New here? Signing in creates your account.',
+    reassurance: 'No password needed.\nNew here? Signing in creates your account.',
   },
   email: {
     title: 'Sign in',
@@ -24,7 +24,7 @@ export const auth = {
     resendCountdown: 'You can ask for a new code in {{seconds}} s',
     resend: 'Send a new code',
     resent: 'We’ve sent you a new code',
-    help: 'The code works for 10 minutes. Nothing yet? Look in your spam folder.',
+    help: 'The code works for 10 minutes.\nNothing yet? Look in your spam folder.',
   },
   passkey: {
     action: 'Sign in with a passkey',

@@ -36,12 +36,13 @@ export const cards = {
     hint: 'Add your own transit card or your family’s to see balances and top up from here.',
   },
   attention: {
-    more_one: '{{name}} also needs a look.',
-    more_other: '{{count}} more cards need a look.',
+    others: 'Also check: {{names}}',
     reason: {
       noRides: '{{name}} doesn’t have enough for a ride.',
       lowBalance: '{{name}} is running low.',
-      passEnding: 'The pass on {{name}} ends on {{date}}.',
+      passEnding_zero: 'The pass on {{name}} ends today.',
+      passEnding_one: 'The pass on {{name}} ends tomorrow.',
+      passEnding_other: 'The pass on {{name}} ends in {{count}} days.',
       autoRechargePaused: 'Auto-recharge is paused on {{name}}.',
       passRenewalPaused: 'Pass renewal is paused on {{name}}.',
       cardExpiring: '{{name}} expires on {{date}}.',

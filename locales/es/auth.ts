@@ -6,7 +6,7 @@ export const auth = {
       ride: 'Pasa la tarjeta y viaja',
     },
     emailAction: 'Continuar con el correo',
-    reassurance: 'Sin contraseñas. ¿Es tu primera vez? Al entrar se crea tu cuenta.',
+    reassurance: 'Sin contraseñas.\n¿Es tu primera vez? Al entrar se crea tu cuenta.',
   },
   email: {
     title: 'Inicia sesión',
@@ -24,7 +24,7 @@ export const auth = {
     resendCountdown: 'Podrás pedir otro código en {{seconds}} s',
     resend: 'Enviar otro código',
     resent: 'Te hemos enviado otro código',
-    help: 'El código vale 10 minutos. ¿No llega? Mira en la carpeta de correo no deseado.',
+    help: 'El código vale 10 minutos.\n¿No llega? Mira en la carpeta de correo no deseado.',
   },
   passkey: {
     action: 'Entrar con llave de acceso',

@@ -36,12 +36,13 @@ export const cards = {
     hint: 'Añade tu tarjeta de transporte o las de tu familia para ver el saldo y recargar desde aquí.',
   },
   attention: {
-    more_one: 'Revisa también {{name}}.',
-    more_other: 'Hay {{count}} tarjetas más que revisar.',
+    others: 'Revisa también: {{names}}',
     reason: {
       noRides: '{{name}} no tiene saldo para un viaje.',
       lowBalance: '{{name}} tiene poco saldo.',
-      passEnding: 'El abono de {{name}} termina el {{date}}.',
+      passEnding_zero: 'El abono de {{name}} termina hoy.',
+      passEnding_one: 'El abono de {{name}} termina mañana.',
+      passEnding_other: 'El abono de {{name}} termina en {{count}} días.',
       autoRechargePaused: 'La recarga automática de {{name}} está en pausa.',
       passRenewalPaused: 'La renovación del abono de {{name}} está en pausa.',
       cardExpiring: '{{name}} caduca el {{date}}.',

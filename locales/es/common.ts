@@ -1,6 +1,6 @@
 export const common = {
   appName: 'Saldika',
-  tagline: 'Siempre a punto para viajar',
+  tagline: 'Siempre a punto',
   retry: 'Reintentar',
   cancel: 'Cancelar',
   save: 'Guardar',

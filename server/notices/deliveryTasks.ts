@@ -4,14 +4,15 @@ import { claimDueRows } from '../claimDueRows';
 import type { ServerContext, WorkerTask } from '../context';
 import { matchAny } from '../db/expressions';
 import type { UserRow } from '../db/tables/accounts';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../time';
+import { DAY_MS, SECOND_MS } from '../time';
 import { MAIL_CHANNEL, PUSH_CHANNEL, type DeliveryChannel } from './deliveryChannels';
 import { getStoredNotices } from './noticeQueries';
 import { renderNotice, type StoredNotice } from './renderNotice';
 
-const SERIAL_SENDS_PER_BATCH = 10;
+/** Low, so that a batch whose sends all time out still ends before a shutdown stops waiting. */
+const SERIAL_SENDS_PER_BATCH = 2;
 /** Also the lease of a claimed batch, so it exceeds `SERIAL_SENDS_PER_BATCH` send timeouts. */
-const MIN_RETRY_DELAY_MS = 2 * MINUTE_MS;
+const MIN_RETRY_DELAY_MS = 30 * SECOND_MS;
 const RETRY_PERIOD_MS = 3 * DAY_MS;
 
 type Audience = 'personal' | 'broadcast';

@@ -1,5 +1,5 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { LOOPBACK_HOST } from './stand-in/httpServer';
+import { getPublicHostname, LOOPBACK_HOST } from './stand-in/httpServer';
 import type { Backend } from './startBackend';
 
 /** Starts Expo's dev server in this workspace, whose entry hands the app its stand-ins. */
@@ -14,10 +14,14 @@ export function startExpo(backend: Backend, host: string, port: number): ChildPr
       ...process.env,
       EXPO_PUBLIC_API_URL: backend.apiUrl,
       EXPO_PUBLIC_DEV_CONSOLE_URL: backend.consoleUrl,
-      // Expo otherwise calls its servers, and advertises this machine on the local network.
+      REACT_NATIVE_PACKAGER_HOSTNAME: getPublicHostname(host),
+      // The root tsconfig.json covers this workspace, so Expo must not generate another.
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      // Expo otherwise calls its servers, advertises itself on the network and downloads a debugger.
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_BONJOUR: '0',
+      EXPO_UNSTABLE_HEADLESS: '1',
     },
   });
 }

@@ -3,11 +3,15 @@ import { once } from 'node:events';
 import { waitUntil } from './waitUntil';
 
 const START_TIMEOUT_MS = 90_000;
+const INHERITED_ENV = {
+  PATH: process.env.PATH,
+  HOME: process.env.HOME,
+  PGPASSWORD: process.env.PGPASSWORD,
+};
 
 /** Starts a process that inherits no setting but the search path and PostgreSQL's credentials. */
 export function spawnProcess([command, ...args]: string[], env: Record<string, string>) {
-  const { PATH, HOME, PGPASSWORD } = process.env;
-  const child = spawn(command!, args, { env: { PATH, HOME, PGPASSWORD, ...env } });
+  const child = spawn(command!, args, { env: { ...INHERITED_ENV, ...env } });
   let output = '';
   child.stdout.on('data', (chunk) => (output += chunk));
   child.stderr.on('data', (chunk) => (output += chunk));

@@ -19,6 +19,8 @@ import { useCardFilter } from '../hooks/useCardFilter';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { useRideContext } from '../hooks/useRideContext';
 import { shareStatement } from '../stores/documentsStore';
+import { getCardName } from '../utils/cardText';
+import { formatCalendarDate } from '../utils/dates';
 import { goBackOrHome } from '../utils/goBackOrHome';
 import {
   getPresetPeriod,
@@ -42,6 +44,8 @@ export default function StatementsRoute(): ReactElement {
 
   const isPreset = typeof selection === 'string';
   const period = isPreset ? getPresetPeriod(selection, today) : selection;
+  const isPeriodValid = validatePeriod(period) === null;
+  const card = cardFilter.cards.find(({ id }) => id === cardFilter.cardId);
   const share = useAction(() => shareStatement({ ...period, format, cardId: cardFilter.cardId }));
 
   return (
@@ -51,11 +55,17 @@ export default function StatementsRoute(): ReactElement {
       footer={
         <>
           {share.errorMessage && !isOffline && <Banner kind="error" message={share.errorMessage} />}
+          {isPeriodValid && (
+            <Text variant="caption" color="secondary" align="center" numberOfLines={2}>
+              {formatCalendarDate(period.from)} – {formatCalendarDate(period.to)} ·{' '}
+              {card ? getCardName(card) : t('receipts.allCards')}
+            </Text>
+          )}
           <Button
             label={t(Platform.OS === 'web' ? 'statements.download' : 'statements.share')}
             icon={Platform.OS === 'web' ? 'download-outline' : 'share-outline'}
             busy={share.isBusy}
-            disabled={isOffline || validatePeriod(period) !== null}
+            disabled={isOffline || !isPeriodValid}
             onPress={share.run}
           />
         </>

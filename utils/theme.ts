@@ -115,6 +115,6 @@ export const textStyles = {
   bodySmall: { fontSize: 14, lineHeight: 21, fontFamily: fontFamilies.regular },
   label: { fontSize: 16, lineHeight: 24, fontFamily: fontFamilies.medium },
   labelSmall: { fontSize: 14, lineHeight: 21, fontFamily: fontFamilies.semibold },
-  caption: { fontSize: 12, lineHeight: 18, fontFamily: fontFamilies.regular },
+  caption: { fontSize: 12, lineHeight: 18, letterSpacing: 0.2, fontFamily: fontFamilies.regular },
 } as const;
 export type TextVariant = keyof typeof textStyles;

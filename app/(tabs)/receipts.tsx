@@ -47,7 +47,7 @@ export default function ReceiptsRoute(): ReactElement {
       tone="neutral"
       title={t('receipts.noMatches.title')}
       message={t('receipts.noMatches.hint')}
-      action={{ label: t('receipts.noMatches.action'), onPress: clearFilters }}
+      action={{ label: t('receipts.showAll'), onPress: clearFilters }}
     />
   ) : (
     <NoTopUps />

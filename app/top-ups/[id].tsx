@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,12 +9,19 @@ import { TopUpActions } from '../../components/receipts/TopUpActions';
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
 import { TopUpTimeline } from '../../components/top-ups/TopUpTimeline';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { useAction } from '../../hooks/useAction';
+import { usePolling } from '../../hooks/usePolling';
 import { useResource } from '../../hooks/useResource';
 import { findListedTopUp, getTopUpResource } from '../../stores/topUpsStore';
+import { hasErrorCode } from '../../utils/apiError';
 import { goBackOrHome } from '../../utils/goBackOrHome';
+import { getTopUpStatus, type TopUpStatus } from '../../utils/topUpStatus';
+
+/** These normally end within seconds, with no action by the rider. */
+const TRANSIENT_STATUSES: TopUpStatus[] = ['sending', 'cancelling'];
 
 export default function ReceiptRoute(): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +29,24 @@ export default function ReceiptRoute(): ReactElement {
   const resource = useResource(getTopUpResource(id));
   const refresh = useAction(resource.reload);
   const data = resource.data ?? findListedTopUp(id);
+  usePolling(
+    resource.reload,
+    data !== undefined && TRANSIENT_STATUSES.includes(getTopUpStatus(data)),
+  );
+
+  if (hasErrorCode(resource.error, 'not_found', 'invalid_request')) {
+    return (
+      <Screen title={t('receipts.detail.title')} onBack={goBackOrHome}>
+        <EmptyState
+          icon="receipt-outline"
+          tone="neutral"
+          title={t('receipts.notFound.title')}
+          message={t('receipts.notFound.hint')}
+          action={{ label: t('receipts.showAll'), onPress: () => router.dismissTo('/receipts') }}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen

@@ -24,6 +24,7 @@ export function PeriodPicker({ preset, period, onChange }: PeriodPickerProps): R
   return (
     <Panel>
       <ChoiceChips
+        maxColumnCount={2}
         label={t('statements.period')}
         options={PERIOD_PRESETS.map((value) => ({
           value,

@@ -8,6 +8,8 @@ import { ChoiceItem } from './ChoiceItem';
 interface ChoiceChipsProps<Value> extends ChoiceProps<Value> {
   /** Keeps the chips on one horizontally scrolling line, inset by the page gutter. */
   scrollable?: boolean;
+  /** Wrapping chips form rows of at most this many equal columns. */
+  maxColumnCount?: number;
 }
 
 export function ChoiceChips<Value extends string | number>({
@@ -16,7 +18,10 @@ export function ChoiceChips<Value extends string | number>({
   value,
   onChange,
   scrollable = false,
+  maxColumnCount = 4,
 }: ChoiceChipsProps<Value>): ReactElement {
+  // With the gaps, one more chip of this width does not fit in a row.
+  const minWidth = `${100 / (maxColumnCount + 1)}%` as const;
   const group = (
     <View
       role="radiogroup"
@@ -31,7 +36,7 @@ export function ChoiceChips<Value extends string | number>({
           option={option}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.chip, !scrollable && styles.wrappingChip]}
+          style={[styles.chip, !scrollable && [styles.wrappingChip, { minWidth }]]}
         />
       ))}
     </View>

@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: '100%',
     maxWidth: sizes.dialog,
+    overflow: 'hidden',
     borderRadius: radii.xl,
     backgroundColor: colors.surface,
     boxShadow: shadows.dialog,

@@ -9,6 +9,7 @@ import { colors, space } from '../../utils/theme';
 import { PullToRefresh } from './PullToRefresh';
 import { RefreshButton } from './RefreshButton';
 import { TitleBar } from './TitleBar';
+import { useIsLargeText } from './useIsLargeText';
 import { Wash } from './Wash';
 
 interface ScreenProps {
@@ -49,6 +50,8 @@ export function Screen({
   const isFocused = useIsFocused();
   const hasBar = title !== undefined || Boolean(header);
   const bottomInset = inTabs ? 0 : insets.bottom;
+  // With large text, a pinned footer and the keyboard would leave no room for the content.
+  const pinnedFooter = useIsLargeText() && scrollable ? null : footer;
 
   return (
     <View
@@ -85,19 +88,24 @@ export function Screen({
             }
             contentContainerStyle={[
               styles.content,
-              { paddingBottom: space.xxl + (footer ? 0 : bottomInset) },
+              { paddingBottom: space.xxl + (pinnedFooter ? 0 : bottomInset) },
               contentStyle,
             ]}
           >
             {children}
+            {!pinnedFooter && footer}
           </ScrollView>
         ) : (
-          <View style={[styles.fill, !footer && { paddingBottom: bottomInset }, contentStyle]}>
+          <View
+            style={[styles.fill, !pinnedFooter && { paddingBottom: bottomInset }, contentStyle]}
+          >
             {children}
           </View>
         )}
-        {footer ? (
-          <View style={[styles.footer, { paddingBottom: space.md + bottomInset }]}>{footer}</View>
+        {pinnedFooter ? (
+          <View style={[styles.footer, { paddingBottom: space.md + bottomInset }]}>
+            {pinnedFooter}
+          </View>
         ) : null}
       </KeyboardAvoidingView>
     </View>

@@ -8,8 +8,12 @@ export const receipts = {
   noMatches: {
     title: 'No receipts match',
     hint: 'Try a card’s name or number, an amount, a pass or a reference.',
-    action: 'Show all receipts',
   },
+  notFound: {
+    title: 'We can’t find this receipt',
+    hint: 'The link may be incomplete, or the top-up was paid from another account.',
+  },
+  showAll: 'Show all receipts',
   detail: {
     title: 'Receipt',
     heading: 'Details',

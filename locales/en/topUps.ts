@@ -56,7 +56,7 @@ export const topUps = {
     hint: {
       awaitingPayment: 'Nothing goes to the card until your bank confirms it.',
       sending: 'We keep trying until the operator answers. You don’t need to do anything.',
-      awaitingBus: 'Use the card on a bus as usual, and the reader loads it.',
+      awaitingBus: 'Use the card as usual, and the bus loads it.',
       awaitingTap:
         'Hold the card to the phone to finish. Otherwise we refund you after 15 minutes.',
       verifying:

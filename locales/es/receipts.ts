@@ -8,8 +8,12 @@ export const receipts = {
   noMatches: {
     title: 'Ningún recibo coincide',
     hint: 'Prueba con el nombre o el número de una tarjeta, un importe, un abono o una referencia.',
-    action: 'Ver todos los recibos',
   },
+  notFound: {
+    title: 'No encontramos este recibo',
+    hint: 'Puede que el enlace esté incompleto o que la recarga se pagara desde otra cuenta.',
+  },
+  showAll: 'Ver todos los recibos',
   detail: {
     title: 'Recibo',
     heading: 'Detalles',

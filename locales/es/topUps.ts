@@ -1,5 +1,5 @@
 export const topUps = {
-  walletTitle: 'Recarga de monedero',
+  walletTitle: 'Recarga de saldo',
   autoRechargeTitle: 'Recarga automática',
   empty: {
     title: 'Aún no hay recargas',

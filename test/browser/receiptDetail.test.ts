@@ -103,3 +103,12 @@ test('View opens the PDF in a new tab', async ({ page, topUp: _topUp }) => {
   await tab.waitForURL(/^blob:/, { waitUntil: 'commit' });
   expect(await tab.evaluate(() => document.contentType)).toBe('application/pdf');
 });
+
+test('an unpaid top-up leads back to its purchase', async ({ page, rider }) => {
+  const { body: topUp } = await rider.startTopUp(await rider.linkNewCard());
+  await page.goto(`/top-ups/${topUp.id}`);
+
+  await page.getByRole('button', { name: 'Resume payment' }).click();
+
+  await expect(page).toHaveURL(`/purchases/${topUp.id}`);
+});

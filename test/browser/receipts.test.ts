@@ -87,3 +87,28 @@ test('an unreachable server is not shown as an empty list', async ({ page, rider
 
   await expect(page.getByText('No top-ups yet')).toBeVisible();
 });
+
+test('See all on Card Detail opens the receipts of that card', async ({ page, rider }) => {
+  const card = await rider.linkNewCard({ alias: 'Work' });
+  for (let index = 0; index < 7; index++) await rider.buyTopUp(card);
+  await page.goto(`/cards/${card.id}`);
+
+  await page.getByRole('button', { name: 'See all' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Work' })).toBeChecked();
+});
+
+test('a link to the receipt of another account is not found', async ({
+  page,
+  harness,
+  rider: _rider,
+}) => {
+  const otherRider = await harness.signIn();
+  const topUp = await otherRider.buyTopUp(await otherRider.linkNewCard());
+  await page.goto(`/top-ups/${topUp.id}`);
+  await expect(page.getByText('We can’t find this receipt')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Show all receipts' }).click();
+
+  await expect(page.getByText('No top-ups yet')).toBeVisible();
+});

@@ -14,10 +14,13 @@ import { authenticateRequest } from '../auth/authenticate';
 import type { ServerContext } from '../context';
 import { SECOND_MS } from '../time';
 import type { Api } from './api';
-import { createNotFoundError } from './apiError';
+import { ApiError, createNotFoundError } from './apiError';
 import { handleError } from './errorHandler';
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
+/** A slow database leaves the event loop idle, so the queue of the pool needs its own bound. */
+const MAX_WAITING_QUERY_COUNT = 500;
+const OVERLOAD_RETRY_AFTER_SECONDS = 2;
 
 function registerRequestHooks(api: Api, context: ServerContext): void {
   api.decorateRequest('caller');
@@ -25,6 +28,9 @@ function registerRequestHooks(api: Api, context: ServerContext): void {
     reply.header('x-request-id', request.id);
     reply.header('cache-control', 'no-store');
     reply.header('x-content-type-options', 'nosniff');
+    if (context.pool.waitingCount >= MAX_WAITING_QUERY_COUNT) {
+      throw new ApiError('service_unavailable', OVERLOAD_RETRY_AFTER_SECONDS);
+    }
     if (request.is404 || request.routeOptions.config.isPublic) return;
     request.caller = await authenticateRequest(context, request.headers.authorization);
   });
@@ -89,7 +95,7 @@ export async function createApi(context: ServerContext): Promise<Api> {
   });
   await api.register(underPressure, {
     maxEventLoopDelay: settings.maxEventLoopDelayMs,
-    retryAfter: 2,
+    retryAfter: OVERLOAD_RETRY_AFTER_SECONDS,
   });
   registerRequestHooks(api, context);
   await registerOpenApi(api);

@@ -1,13 +1,13 @@
+import { ACCESS_TOKEN_LIFETIME_MS } from '../../domain/limits';
 import type { SignIn } from '../../domain/schemas/auth';
 import { getUser, lockUser } from '../account/users';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import type { SessionRow } from '../db/tables/accounts';
 import { ApiError } from '../http/apiError';
-import { addDuration, DAY_MS, MINUTE_MS } from '../time';
+import { addDuration, DAY_MS } from '../time';
 import { computeKeyedHash, generateToken, hashToken } from './secrets';
 
-const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 
 type SessionKey = Pick<SessionRow, 'id' | 'userId'>;

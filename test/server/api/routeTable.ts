@@ -1,7 +1,7 @@
 import { subscribe } from 'node:diagnostics_channel';
 import type { FastifyInstance } from 'fastify';
 
-const routesByServer = new Map<unknown, string[]>();
+const routesByServer = new WeakMap<object, string[]>();
 
 // Fastify announces each new instance here, before it has any route.
 subscribe('fastify.initialization', (message) => {
@@ -14,6 +14,6 @@ subscribe('fastify.initialization', (message) => {
 });
 
 /** Lists all routes of `api` as "GET /cards/:id", except the implicit HEAD and CORS routes. */
-export function listRoutes(api: unknown): string[] {
+export function listRoutes(api: object): string[] {
   return routesByServer.get(api)!.filter((route) => !/^(HEAD |OPTIONS \*$)/.test(route));
 }

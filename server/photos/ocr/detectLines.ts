@@ -5,6 +5,7 @@ import { sampleRegion, type RgbImage } from './sampleRegion';
 
 /** The detector takes sizes that are multiples of its stride. */
 const DETECTOR_STRIDE = 32;
+const MAX_INPUT_SIDE = 960;
 const MIN_TEXT_PROBABILITY = 0.3;
 const MIN_COMPONENT_PIXEL_COUNT = 16;
 
@@ -35,14 +36,17 @@ function roundToStride(size: number): number {
   return Math.max(1, Math.round(size / DETECTOR_STRIDE)) * DETECTOR_STRIDE;
 }
 
-/** Finds the text lines in `view`, scaled to `longSidePixels`. Returns the tallest first. */
+/** Finds the text lines in `view`, scaled to about `pixelCount`. Returns the tallest first. */
 export async function detectLines(
   models: OcrModels,
   image: RgbImage,
   view: Region,
-  longSidePixels: number,
+  pixelCount: number,
 ): Promise<Region[]> {
-  const scale = longSidePixels / Math.max(view.width, view.height);
+  const scale = Math.min(
+    Math.sqrt(pixelCount / (view.width * view.height)),
+    MAX_INPUT_SIDE / Math.max(view.width, view.height),
+  );
   const width = roundToStride(view.width * scale);
   const height = roundToStride(view.height * scale);
   const probabilities = await runModel(models.detector, sampleRegion(image, view, width, height));

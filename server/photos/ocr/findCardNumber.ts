@@ -7,8 +7,9 @@ import { readWrappedDigits } from './readWrappedDigits';
 import { recognizeLine, recognizeUprightLine, type Glyph, type TextLine } from './recognizeLine';
 import type { RgbImage } from './sampleRegion';
 
-const DETECTION_PIXELS = 640;
-const CLOSE_UP_DETECTION_PIXELS = 832;
+// The time and the memory of the detector are proportional to these.
+const DETECTION_PIXEL_COUNT = 640 * 480;
+const CLOSE_UP_DETECTION_PIXEL_COUNT = 832 * 608;
 /** The usual aspect ratio of a line with a number, for each digit of that number. */
 const MIN_ASPECT_RATIO_PER_DIGIT = 0.2;
 const MAX_ASPECT_RATIO_PER_DIGIT = 1.6;
@@ -107,16 +108,16 @@ export async function findCardNumber(search: Search): Promise<string | null> {
   const { models, image } = search;
   const { width, height } = image;
   const fullView = { center: { x: width / 2, y: height / 2 }, width, height, angle: 0 };
-  const lines = await detectLines(models, image, fullView, DETECTION_PIXELS);
+  const lines = await detectLines(models, image, fullView, DETECTION_PIXEL_COUNT);
   const closeUpView = lines.length > 0 ? getCloseUpView(lines) : fullView;
 
-  async function searchView(view: Region, longSidePixels: number): Promise<string | null> {
-    return searchLines(search, await detectLines(models, image, view, longSidePixels));
+  async function searchView(view: Region, pixelCount: number): Promise<string | null> {
+    return searchLines(search, await detectLines(models, image, view, pixelCount));
   }
 
   return (
     (await searchLines(search, lines)) ??
-    (await searchView(closeUpView, CLOSE_UP_DETECTION_PIXELS)) ??
-    (await searchView(rotateViewQuarterTurn(closeUpView), DETECTION_PIXELS))
+    (await searchView(closeUpView, CLOSE_UP_DETECTION_PIXEL_COUNT)) ??
+    (await searchView(rotateViewQuarterTurn(closeUpView), DETECTION_PIXEL_COUNT))
   );
 }

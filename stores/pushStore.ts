@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import type { Notice } from '../domain/schemas/notices';
 import { putPushToken } from '../services/api/account';
 import type { PushPermission, PushService } from '../types/push';
+import { onSignOut } from './accountScope';
 import { getCardLinksResource } from './cardSharingStore';
 import { cardsResource } from './cardsStore';
 import { invalidateNotices } from './noticesStore';
@@ -15,6 +16,8 @@ import { updateStoredUser } from './userStore';
 export const usePushStore = create<{ permission: PushPermission | null }>(() => ({
   permission: null,
 }));
+
+onSignOut(() => usePushStore.setState({ permission: null }));
 
 /** Records the permission, and sends the device's token if the account has a different one. */
 export async function registerPushToken(push: PushService): Promise<void> {

@@ -8,10 +8,10 @@ export const notices = {
   loadMoreFailed: 'No hemos podido cargar los avisos anteriores',
   type: { auto_recharge: 'Pagos automáticos', service: 'Aviso de servicio' },
   toggle: {
-    notifyAutoRecharge: 'Avisos de recarga automática',
+    notifyAutoRecharge: 'Recarga automática',
     notifyService: 'Avisos de servicio',
-    onHint: 'Te los enviamos al momento',
-    offHint: 'Solo se guardan en esta bandeja',
+    onHint: 'Te avisamos al momento',
+    offHint: 'Solo en esta bandeja',
   },
   empty: {
     all: {

@@ -2,24 +2,14 @@ import type { Page } from '@playwright/test';
 
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { addVirtualAuthenticator } from './support/virtualAuthenticator';
 
 /** Presses a button that opens the server's passkey page, and gives that page an authenticator. */
 async function openPasskeyPage(page: Page, buttonName: string) {
   const popupEvent = page.waitForEvent('popup');
   await page.getByRole('button', { name: buttonName }).click();
   const popup = await popupEvent;
-  const session = await page.context().newCDPSession(popup);
-  await session.send('WebAuthn.enable');
-  const { authenticatorId } = await session.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
-  return { popup, session, authenticatorId };
+  return { popup, ...(await addVirtualAuthenticator(popup)) };
 }
 
 /** Returns the new credential, because a virtual authenticator ends with its pop-up. */

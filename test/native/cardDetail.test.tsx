@@ -1,18 +1,15 @@
 import { expect, jest, test } from '@jest/globals';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { devConsole, signIn } from './support/backend';
+import { pressControl } from './support/pressControl';
 import { renderApp } from './support/renderApp';
 
 jest.mock('expo-web-browser', () => ({
   ...jest.requireActual<object>('expo-web-browser'),
   openAuthSessionAsync: jest.fn(),
 }));
-
-async function pressControl(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 test('Card Detail lists the trips of a physical card', async () => {
   const rider = await signIn();
@@ -41,7 +38,8 @@ test('an auto-recharge rule is saved with a method added in the in-app browser',
   await pressControl('button', 'Save');
 
   await screen.findByRole('button', { name: 'Auto-recharge, On' });
-  expect((await rider.get(`/cards/${card.id}/auto-recharge`)).body.topUpCents).toBe(2500);
+  const { body: rule } = await waitFor(() => rider.get(`/cards/${card.id}/auto-recharge`));
+  expect(rule.topUpCents).toBe(2500);
 });
 
 test.each([

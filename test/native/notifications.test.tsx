@@ -1,15 +1,11 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { openSettings } from 'expo-linking';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import type { PushPermission, PushService } from '../../types/push';
 import { signIn } from './support/backend';
+import { pressControl } from './support/pressControl';
 import { renderApp } from './support/renderApp';
-
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual<object>('expo-linking'),
-  openSettings: jest.fn(),
-}));
 
 function createPush(permission: PushPermission) {
   return {
@@ -22,9 +18,9 @@ function createPush(permission: PushPermission) {
 test('a denied permission links to the system settings', async () => {
   await renderApp({ rider: await signIn(), path: '/notifications', push: createPush('denied') });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+  await pressControl('button', 'Open settings');
 
-  expect(openSettings).toHaveBeenCalledTimes(1);
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
 test('without a push service there is no permission banner', async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { getSuccessBody } from '../../support/apiClient';
 import { runStaffCommand } from '../../support/runStaffCommand';
+import { createCardHolder, enableAutoRecharge } from '../../support/scenarios';
 import { setUpBackend } from '../../support/setUpBackend';
 
 const harness = setUpBackend();
@@ -20,11 +20,8 @@ async function getLastAction() {
 
 describe('auto-recharge', () => {
   test('charges nothing between stop and resume', async () => {
-    const rider = await harness.signIn();
-    const card = await rider.linkNewCard({ walletBalanceCents: 600 });
-    const { id: paymentMethodId } = await rider.savePaymentMethod();
-    const rule = { enabled: true, thresholdCents: 500, topUpCents: 1000, paymentMethodId };
-    await getSuccessBody(rider.put(`/cards/${card.id}/auto-recharge`, rule));
+    const { rider, card } = await createCardHolder(harness, { walletBalanceCents: 600 });
+    await enableAutoRecharge(rider, card);
 
     await runAuditedCommand('auto-recharge', 'stop');
     await harness.devConsole.ride(card.number, 200);

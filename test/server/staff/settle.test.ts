@@ -5,17 +5,15 @@ import { getSuccessBody } from '../../support/apiClient';
 import { relayUntilCommit } from '../../support/nfcRelay';
 import type { Rider } from '../../support/rider';
 import { runStaffCommand } from '../../support/runStaffCommand';
+import { createCardHolder, DAY_MINUTES } from '../../support/scenarios';
 import { setUpBackend } from '../../support/setUpBackend';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 const harness = setUpBackend();
 let rider: Rider;
 let card: Card;
 
 beforeEach(async () => {
-  rider = await harness.signIn();
-  card = await rider.linkNewCard();
+  ({ rider, card } = await createCardHolder(harness));
 });
 
 async function findStuckLine({ reference }: TopUp) {
@@ -50,7 +48,7 @@ async function createFailedRefund() {
 describe('stuck', () => {
   test('omits a top-up that waits for a bus', async () => {
     const topUp = await rider.buyTopUp(card);
-    await harness.devConsole.advanceClock(2 * MINUTES_PER_DAY);
+    await harness.devConsole.advanceClock(2 * DAY_MINUTES);
 
     expect(await findStuckLine(topUp)).toBeUndefined();
   });
@@ -73,7 +71,7 @@ describe('stuck', () => {
     const topUp = await createTopUpInDoubt();
     expect(await findStuckLine(topUp)).toContain('nfc_awaiting_card');
 
-    await harness.devConsole.advanceClock(7 * MINUTES_PER_DAY);
+    await harness.devConsole.advanceClock(7 * DAY_MINUTES);
 
     expect(await findStuckLine(topUp)).toContain('nfc_in_doubt');
   });

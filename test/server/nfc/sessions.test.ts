@@ -139,11 +139,20 @@ describe('reads', () => {
   });
 });
 
-describe('refusals', () => {
+describe('preconditions', () => {
   test('a phone that is not approved starts no session', async () => {
     const rider = await harness.signIn();
     const { body } = await rider.post('/nfc/sessions', { purpose: 'read', phoneModel: 'other' });
     expect(body.code).toBe('phone_not_approved');
+  });
+
+  test('a phone starts a session once the operator has approved it', async () => {
+    const approvedPhoneModels = ['dev-phone', 'Pixel 9'];
+    await harness.backend.cardSystem.controls.updateConfig({ approvedPhoneModels });
+    await harness.devConsole.advanceClock(1);
+    const rider = await harness.signIn();
+    const { body } = await rider.post('/nfc/sessions', { purpose: 'read', phoneModel: 'Pixel 9' });
+    expect(body).toHaveProperty('commands');
   });
 
   test('an unpaid top-up starts no session', async () => {

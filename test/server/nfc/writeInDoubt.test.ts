@@ -5,10 +5,9 @@ import {
   submitNfcStep,
   transmitCommands,
 } from '../../support/nfcRelay';
+import { DAY_MINUTES } from '../../support/scenarios';
 import { setUpBackend } from '../../support/setUpBackend';
 import { AMOUNT_CENTS, createScenario, type Scenario } from './nfcScenario';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 const harness = setUpBackend();
 
@@ -39,7 +38,7 @@ test('a write in doubt is not refunded, and is listed for staff after 7 days', a
   const scenario = await createScenario(harness);
   await withholdCommit(scenario);
   await harness.devConsole.advanceClock(16);
-  await harness.devConsole.advanceClock(7 * MINUTES_PER_DAY);
+  await harness.devConsole.advanceClock(7 * DAY_MINUTES);
 
   await expectInDoubt(scenario);
   const row = await harness.db
@@ -102,7 +101,7 @@ describe('a withheld commit', () => {
     const scenario = await createScenario(harness);
     const sendCommit = await withholdCommit(scenario);
     await scenario.cancelTopUp();
-    await harness.devConsole.advanceClock(MINUTES_PER_DAY);
+    await harness.devConsole.advanceClock(DAY_MINUTES);
     await sendCommit();
     await sendCommit();
     await scenario.rideBus();

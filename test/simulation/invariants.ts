@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { groupBy, readBooks, sumBy, type BookEntry, type Books } from './books';
+import { groupBy, readBooks, type BookEntry, type Books } from './books';
 import { checkInvariant } from './violation';
 import type { World } from './world';
 

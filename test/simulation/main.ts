@@ -11,6 +11,11 @@ interface Options {
   trace?: boolean;
 }
 
+// An interrupted run still drops its database.
+const abortController = new AbortController();
+const { signal } = abortController;
+for (const name of ['SIGINT', 'SIGTERM']) process.on(name, () => abortController.abort());
+
 function createIntegerParser(min: number) {
   return (text: string) => {
     if (/^\d{1,15}$/.test(text) && Number(text) >= min) return Number(text);
@@ -21,7 +26,7 @@ function createIntegerParser(min: number) {
 async function runSeed(seed: number, options: Options) {
   const startMs = performance.now();
   const printLine = options.trace ? console.log : undefined;
-  const result = await runSimulation({ seed, topUpCount: options.topups, printLine });
+  const result = await runSimulation({ seed, topUpCount: options.topups, printLine, signal });
   const seconds = ((performance.now() - startMs) / SECOND_MS).toFixed(1);
   console.log(
     `seed ${seed}: ${result.entries.length} top-ups in ${seconds} s, all invariants hold, ` +
@@ -34,6 +39,7 @@ async function runSeeds(options: Options) {
   const totals = new Map<string, number>();
   for (let seed = options.seed; seed < options.seed + options.seeds; seed++) {
     const figures = await runSeed(seed, options).catch((error: Error) => {
+      if (signal.aborted) return program.error(`Seed ${seed} was interrupted.`);
       const replayCommand = `npm run simulate -- --seed ${seed} --topups ${options.topups} --trace`;
       const report = `${error.stack}\n\nSeed ${seed} failed. Replay it with: ${replayCommand}`;
       return program.error(error instanceof SetupError ? error.message : report);

@@ -24,6 +24,7 @@ export interface SimulationOptions {
   seed: number;
   topUpCount: number;
   printLine?: (line: string) => void;
+  signal?: AbortSignal;
 }
 
 async function runTick(world: World) {
@@ -46,7 +47,7 @@ async function runUntilNextTopUp(world: World) {
 }
 
 /** Makes at least `topUpCount` top-ups under faults, then heals. Rejects on a broken invariant. */
-export async function runSimulation({ seed, topUpCount, printLine }: SimulationOptions) {
+export async function runSimulation({ seed, topUpCount, printLine, signal }: SimulationOptions) {
   const world = await createWorld(seed, printLine);
   try {
     for (let index = 0; index < CARD_COUNT; index++) await issueCard(world);
@@ -55,7 +56,10 @@ export async function runSimulation({ seed, topUpCount, printLine }: SimulationO
     world.network.setFaulty(true);
     for (let checkpoint = 1; checkpoint <= CHECKPOINT_COUNT; checkpoint++) {
       const targetCount = (topUpCount * checkpoint) / CHECKPOINT_COUNT;
-      while (world.audit.getCheckedCount() < targetCount) await runUntilNextTopUp(world);
+      while (world.audit.getCheckedCount() < targetCount) {
+        signal?.throwIfAborted();
+        await runUntilNextTopUp(world);
+      }
       await checkBooks(world);
     }
 

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { isPhoneApproved } from '../domain/phoneApproval';
 import { refreshNfcReader, useNfcReaderStore } from '../stores/nfcReaderStore';
@@ -28,8 +28,8 @@ export function useNfcAvailability(): NfcAvailability {
 /** The rider switches NFC in the system settings, so each return to the app reads it again. */
 function watchNfcReader(): () => void {
   void refreshNfcReader();
-  const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') void refreshNfcReader();
-  });
+  // Android's quick settings take the focus from the app without changing its state.
+  const eventName = Platform.OS === 'android' ? 'focus' : 'change';
+  const subscription = AppState.addEventListener(eventName, refreshNfcReader);
   return () => subscription.remove();
 }

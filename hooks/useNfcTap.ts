@@ -36,10 +36,10 @@ export function useNfcTap({
         onConnected: () => setState({ phase: 'connected' }),
       });
       const problem = getNfcProblem(outcome);
-      setState({ phase: 'stopped', problem });
-      if (outcome === 'cancelled') return;
+      if (outcome === 'cancelled') return setState({ phase: 'stopped' });
       playHaptic(problem ? 'warning' : 'success');
-      if (!problem && !signal.aborted) onSuccess?.();
+      if (onSuccess && !problem && !signal.aborted) onSuccess();
+      else setState({ phase: 'stopped', problem });
     } catch (error) {
       setState({ phase: 'stopped', errorMessage: getErrorMessage(error) });
       playHaptic('error');

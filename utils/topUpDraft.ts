@@ -52,6 +52,8 @@ export function createTopUpDraft(
     isCustomAmount: !getPresetAmountsCents(limits).includes(amountCents),
     pass,
     channel: retriedTopUp?.channel === 'nfc' ? 'nfc' : 'online',
+    // The default method may be the one that was just declined.
+    paymentMethodId: retriedTopUp ? null : undefined,
     savePaymentMethod: false,
   };
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { LinkScreen } from './LinkScreen';
 
-// The web export moves code that two routes import into the first load, so this import is lazy.
+// Keeps the camera and the QR decoder out of the app's first load.
 const CameraLinking = lazy(async () => ({
   default: (await import('./CameraLinking')).CameraLinking,
 }));

@@ -35,6 +35,7 @@ export function PurchaseActions({
             onPress={onOpenCheckout}
           />
         )}
+        {status === 'awaitingPayment' && !topUp.checkoutUrl && closeButton}
         <CancelTopUp topUp={topUp} />
       </>
     );

@@ -2,9 +2,11 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isPaymentMethodExpired } from '../../domain/paymentMethodExpiry';
+import type { PaymentMethod } from '../../domain/schemas/account';
 import { useRideContext } from '../../hooks/useRideContext';
 import type { PurchaseOrder } from '../../hooks/useSubmitPurchase';
 import { formatMoney } from '../../utils/money';
+import { getPaymentMethodName } from '../../utils/paymentMethodText';
 import { SectionHeading } from '../ui/SectionHeading';
 import { PaymentChoice } from './PaymentChoice';
 import type { StepProps } from './stepProps';
@@ -32,7 +34,8 @@ export function ReviewScreen({
 }: ReviewScreenProps): ReactElement {
   const { card, draft } = stepProps;
   const { t } = useTranslation();
-  const paymentMethodId = useSelectedMethodId(stepProps);
+  const method = useSelectedMethod(stepProps);
+  const paymentMethodId = method?.id ?? null;
   const [isPayEnabled, setIsPayEnabled] = useState(false);
 
   useEffect(() => {
@@ -65,6 +68,11 @@ export function ReviewScreen({
     <StepScreen
       {...stepProps}
       step="review"
+      actionNote={
+        method && amountCents
+          ? t('purchase.payment.chargedTo', { method: getPaymentMethodName(method) })
+          : undefined
+      }
       action={{
         label: getButtonLabel(),
         disabled: !isPayEnabled || amountCents === undefined,
@@ -79,10 +87,10 @@ export function ReviewScreen({
 }
 
 /** The chosen or default method. If that is gone or expired, null: no other one is picked instead. */
-function useSelectedMethodId({ overview, draft }: StepProps): string | null {
+function useSelectedMethod({ overview, draft }: StepProps): PaymentMethod | null {
   const today = useRideContext()?.today;
   const method = overview.paymentMethods.find(({ id, isDefault }) =>
     draft.paymentMethodId === undefined ? isDefault : id === draft.paymentMethodId,
   );
-  return method && today && !isPaymentMethodExpired(method, today) ? method.id : null;
+  return method && today && !isPaymentMethodExpired(method, today) ? method : null;
 }

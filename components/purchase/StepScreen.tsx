@@ -11,6 +11,7 @@ import type { Action } from '../ui/action';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
 import { RefusalBanner } from './RefusalBanner';
 import { StepIndicator } from './StepIndicator';
 import type { StepProps } from './stepProps';
@@ -18,6 +19,8 @@ import type { StepProps } from './stepProps';
 interface StepScreenProps extends Pick<StepProps, 'card' | 'onChange'> {
   step: TopUpStep;
   action: Action;
+  /** Shown above the button, where it stays visible however far the content is scrolled. */
+  actionNote?: string;
   children: ReactNode;
 }
 
@@ -26,6 +29,7 @@ export function StepScreen({
   card,
   step,
   action,
+  actionNote,
   onChange,
   children,
 }: StepScreenProps): ReactElement {
@@ -52,6 +56,11 @@ export function StepScreen({
       footer={
         <>
           <RefusalBanner />
+          {actionNote && (
+            <Text variant="caption" color="secondary" align="center">
+              {actionNote}
+            </Text>
+          )}
           <Button {...action} size="large" disabled={action.disabled || isOffline} />
         </>
       }

@@ -13,6 +13,8 @@ export function WalletReview(props: ReviewProps & { amountCents: number }): Reac
   const pendingCents = card.pendingTopUps
     .filter(({ kind }) => kind === 'wallet')
     .reduce((sum, topUp) => sum + topUp.amountCents, 0);
+  // A bus also loads the pending top-ups, but an NFC tap loads only this one.
+  const loadedCents = amountCents + (draft.channel === 'online' ? pendingCents : 0);
 
   return (
     <ReviewScreen {...props}>
@@ -29,7 +31,7 @@ export function WalletReview(props: ReviewProps & { amountCents: number }): Reac
         />
         <FactRow
           label={t('purchase.review.balanceAfter')}
-          value={formatMoney(card.walletBalanceCents + pendingCents + amountCents)}
+          value={formatMoney(card.walletBalanceCents + loadedCents)}
         />
       </OrderSummary>
       {pendingCents > 0 && (

@@ -6,7 +6,7 @@ export const linkCard = {
     manual: { title: 'Type the number', hint: 'It’s printed on the back of the card' },
     nfc: { title: 'Tap the card', hint: 'Hold it to this phone to read it by NFC' },
     qr: { title: 'Scan the QR code', hint: 'For cards that carry one' },
-    photo: { title: 'Take a photo', hint: 'Works with these cards: {{models}}' },
+    photo: { title: 'Take a photo', hint: 'For card types: {{models}}' },
   },
   model: { standard: 'standard', personalised: 'personalised', qr: 'QR' },
   typeInstead: 'Type the number instead',

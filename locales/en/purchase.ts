@@ -62,6 +62,7 @@ export const purchase = {
     expires: 'Expires {{date}}',
     expired: 'Expired {{date}}',
     save: 'Save this bank card for next time',
+    chargedTo: 'Charged now to {{method}}',
     pay: 'Pay {{amount}}',
     confirmFree: 'Get this pass',
     refused: 'This purchase wasn’t made',
@@ -107,6 +108,6 @@ export const purchase = {
     reference: 'Reference',
     readyAt: 'Ready from about',
     viewReceipt: 'View receipt',
-    refundNote: 'If it isn’t loaded within 15 minutes of paying, we refund you.',
+    refundNote: 'Not loaded in 15 minutes? We refund you.',
   },
 };

@@ -6,7 +6,7 @@ export const linkCard = {
     manual: { title: 'Escribir el número', hint: 'Está impreso en el reverso de la tarjeta' },
     nfc: { title: 'Acercar la tarjeta', hint: 'Este móvil la lee por NFC' },
     qr: { title: 'Escanear el código QR', hint: 'Para las tarjetas que lo llevan' },
-    photo: { title: 'Hacer una foto', hint: 'Sirve para estas tarjetas: {{models}}' },
+    photo: { title: 'Hacer una foto', hint: 'Para los modelos: {{models}}' },
   },
   model: { standard: 'estándar', personalised: 'personalizada', qr: 'QR' },
   typeInstead: 'Prefiero escribir el número',

@@ -62,6 +62,7 @@ export const purchase = {
     expires: 'Caduca en {{date}}',
     expired: 'Caducó en {{date}}',
     save: 'Guardar esta tarjeta bancaria para otra vez',
+    chargedTo: 'Se cobra ahora en {{method}}',
     pay: 'Pagar {{amount}}',
     confirmFree: 'Obtener este abono',
     refused: 'Esta compra no se ha hecho',
@@ -107,6 +108,6 @@ export const purchase = {
     reference: 'Referencia',
     readyAt: 'Lista hacia',
     viewReceipt: 'Ver el recibo',
-    refundNote: 'Si no se carga en los 15 minutos siguientes al pago, te devolvemos el dinero.',
+    refundNote: 'Si no se carga en 15 minutos, te devolvemos el dinero.',
   },
 };

@@ -9,8 +9,6 @@ type KeyValueStorage = {
 
 /** Holds the tokens. In a browser, every tab of the app shares it. */
 export type SecretStorage = KeyValueStorage & {
-  /** Runs `task` while no other instance of the app runs one. */
-  runExclusive<Result>(task: () => Promise<Result>): Promise<Result>;
   /** Calls `listener` when another instance of the app writes. Returns the unsubscribe function. */
   onExternalChange?(listener: () => void): () => void;
 };

@@ -1,27 +1,24 @@
-import axios, {
-  getAdapter,
-  isAxiosError,
-  type AxiosResponse,
-  type InternalAxiosRequestConfig,
-} from 'axios';
+import { isAxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
+import { ACCESS_TOKEN_LIFETIME_MS } from '../../domain/limits';
 import { ApiError } from '../../utils/apiError';
 import { getCredentials, type Credentials } from '../storage/credentials';
-import { createApiClient } from './publicApiClient';
+import { createApiClient, sendRequest } from './publicApiClient';
 import { refreshCredentials } from './tokenRefresh';
-
-const sendRequest = getAdapter(axios.defaults.adapter);
 
 /** For the routes that need a sign-in. A 401 leads to one token refresh and one retry. */
 export const apiClient = createApiClient(async (request) => {
   const credentials = requireCredentials(getCredentials()?.userId);
-  try {
-    return await sendAuthorized(request, credentials);
-  } catch (error) {
-    if (!isAxiosError(error) || error.response?.status !== 401) throw error;
-    await refreshCredentials(credentials);
-    return sendAuthorized(request, requireCredentials(credentials.userId));
+  // A token that is known to have expired is not tried, which saves a round trip.
+  if (Date.now() - credentials.receivedAtMs < ACCESS_TOKEN_LIFETIME_MS) {
+    try {
+      return await sendAuthorized(request, credentials);
+    } catch (error) {
+      if (!isAxiosError(error) || error.response?.status !== 401) throw error;
+    }
   }
+  await refreshCredentials(credentials);
+  return sendAuthorized(request, requireCredentials(credentials.userId));
 });
 
 async function sendAuthorized(

@@ -5,7 +5,13 @@ import { getDeviceServices } from '../deviceServices';
 
 export const CREDENTIALS_KEY = 'saldika.credentials';
 
-export type Credentials = { userId: string; accessToken: string; refreshToken: string };
+export type Credentials = {
+  userId: string;
+  accessToken: string;
+  refreshToken: string;
+  /** When the tokens arrived, by the device's clock. */
+  receivedAtMs: number;
+};
 
 /** The in-memory copy of the stored credentials; null while signed out. */
 export const credentialsStore = createStore<{ credentials: Credentials | null }>(() => ({
@@ -24,8 +30,12 @@ export async function loadCredentials(): Promise<Credentials | null> {
   return credentials;
 }
 
-export async function saveCredentials({ user, accessToken, refreshToken }: SignIn): Promise<void> {
-  const credentials = { userId: user.id, accessToken, refreshToken };
+export function toCredentials({ user, accessToken, refreshToken }: SignIn): Credentials {
+  return { userId: user.id, accessToken, refreshToken, receivedAtMs: Date.now() };
+}
+
+export async function saveCredentials(signIn: SignIn): Promise<void> {
+  const credentials = toCredentials(signIn);
   await getDeviceServices().storage.secrets.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
   credentialsStore.setState({ credentials });
 }

@@ -9,6 +9,4 @@ export const secretStorage: SecretStorage = {
   getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
   setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
   removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
-  // A phone runs a single instance of the app, so no lock is needed.
-  runExclusive: (task) => task(),
 };

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { connectivityStore } from '../../services/http/connectivity';
 import { readAccountCache, writeAccountCache } from '../../services/storage/accountCache';
 import { onSignOut } from '../accountScope';
 
@@ -62,6 +63,16 @@ export function createResource<Data>({
     store.setState(store.getInitialState());
   });
 
+  connectivityStore.subscribe(({ isOffline }, previousState) => {
+    if (previousState.isOffline && !isOffline && store.getState().error && !currentRequest)
+      invalidate();
+  });
+
+  function invalidate(): void {
+    store.setState({ isStale: true, error: null });
+    hasChangedSinceRequest = true;
+  }
+
   function saveToCache(): void {
     if (!cacheKey) return;
     const { data, updatedAt } = store.getState();
@@ -117,9 +128,6 @@ export function createResource<Data>({
       }
       hasChangedSinceRequest = true;
     },
-    invalidate() {
-      store.setState({ isStale: true, error: null });
-      hasChangedSinceRequest = true;
-    },
+    invalidate,
   };
 }

@@ -18,7 +18,9 @@ test('opening the app reads twice, and an idle minute sends nothing', async ({ p
 
   await page.clock.install();
   const requests = recordApiRequests(page);
+  const responses = ['**/api/cards', '**/api/overview'].map((url) => page.waitForResponse(url));
   await page.reload();
+  for (const response of responses) await (await response).finished();
   await expect(page.getByText('About 2 rides')).toBeVisible();
   await page.clock.runFor('01:00');
   expect(requests.sort()).toEqual(['GET /cards', 'GET /overview']);

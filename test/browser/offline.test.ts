@@ -42,6 +42,17 @@ test('an API outage costs at most 5 requests in 10 s and ends by itself', async 
   await expect(page.getByRole('button', { name: 'Top up' })).toBeEnabled();
 });
 
+test('one failing route does not cause a series of reloads', async ({ page }) => {
+  await page.route('**/api/cards', (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }));
+  const requests = recordApiRequests(page);
+  const firstProbe = page.waitForRequest('**/api/health');
+  await page.reload();
+  await firstProbe;
+
+  const requestsBeforeProbe = requests.slice(0, requests.indexOf('GET /health'));
+  expect(requestsBeforeProbe.filter((request) => request === 'GET /cards')).toHaveLength(1);
+});
+
 test('cached cards show while the server hangs, then become read-only', async ({ page }) => {
   await page.route('**/api/**', () => undefined);
   await page.reload();

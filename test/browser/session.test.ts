@@ -37,6 +37,16 @@ test('parallel 401s share one refresh', async ({ page, harness, rider }) => {
   expect(requests.filter((request) => request === 'POST /auth/refresh')).toHaveLength(1);
 });
 
+test('a token known to have expired is refreshed before it is used', async ({ page, rider }) => {
+  await rider.linkNewCard({ walletBalanceCents: 300 });
+  await page.clock.install({ time: Date.now() + ACCESS_TOKEN_EXPIRY_MINUTES * 60_000 });
+  const requests = recordApiRequests(page);
+
+  await page.goto('/');
+  await expect(page.getByText('About 2 rides')).toBeVisible();
+  expect(requests.lastIndexOf('POST /auth/refresh')).toBe(0);
+});
+
 test('a refresh whose reply is lost does not sign out', async ({ page, harness, rider }) => {
   await rider.linkNewCard({ walletBalanceCents: 300 });
   await harness.devConsole.advanceClock(ACCESS_TOKEN_EXPIRY_MINUTES);

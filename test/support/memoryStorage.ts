@@ -11,8 +11,5 @@ function createKeyValueStorage() {
 }
 
 export function createMemoryStorage(): DeviceStorage {
-  return {
-    secrets: { ...createKeyValueStorage(), runExclusive: (task) => task() },
-    cache: createKeyValueStorage(),
-  };
+  return { secrets: createKeyValueStorage(), cache: createKeyValueStorage() };
 }

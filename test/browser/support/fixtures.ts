@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContext } from '@playwright/test';
 
-import { CREDENTIALS_KEY } from '../../../services/storage/credentials';
+import { CREDENTIALS_KEY, toCredentials } from '../../../services/storage/credentials';
 import type { Rider } from '../../support/rider';
 import { startTestBackend, type TestBackend } from '../../support/testBackend';
 import { API_PREFIX, DEV_CONSOLE_PREFIX, startWebServer } from './webServer';
@@ -60,8 +60,7 @@ export const test = base.extend<Fixtures>({
 
 /** Replaces the storage of `context` with a new sign-in for `email`. */
 export async function signInContext(context: BrowserContext, harness: Harness, email: string) {
-  const { user, accessToken, refreshToken } = await harness.signIn(email);
-  const value = JSON.stringify({ userId: user.id, accessToken, refreshToken });
+  const value = JSON.stringify(toCredentials(await harness.signIn(email)));
   await context.setStorageState({
     cookies: [],
     origins: [{ origin: harness.appUrl, localStorage: [{ name: CREDENTIALS_KEY, value }] }],

@@ -5,7 +5,11 @@ import { createApp } from '../../../createApp';
 import { createStandInNfc } from '../../../dev/phone/standInNfc';
 import { setDeviceServices } from '../../../services/deviceServices';
 import { connectivityStore } from '../../../services/http/connectivity';
-import { CREDENTIALS_KEY, loadCredentials } from '../../../services/storage/credentials';
+import {
+  CREDENTIALS_KEY,
+  loadCredentials,
+  toCredentials,
+} from '../../../services/storage/credentials';
 import { dismissToast } from '../../../stores/toastStore';
 import type { DeviceServices } from '../../../types/device';
 import { consoleUrl, signIn } from './backend';
@@ -25,8 +29,7 @@ function createServices(): DeviceServices {
 export async function renderApp({ rider, path = '/', ...serviceOverrides }: RenderOptions = {}) {
   const services = { ...createServices(), ...serviceOverrides };
   if (rider) {
-    const { user, accessToken, refreshToken } = await signIn(rider.email);
-    const credentials = { userId: user.id, accessToken, refreshToken };
+    const credentials = toCredentials(await signIn(rider.email));
     await services.storage.secrets.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
   }
 

@@ -93,6 +93,10 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   await runMaintenanceStatement(serverUrl, `CREATE DATABASE ${name}`);
   return {
     url: replaceDatabaseName(serverUrl, name),
-    drop: () => runMaintenanceStatement(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`),
+    // FORCE fails for an ordinary role while autovacuum is connected, which a plain DROP ends.
+    drop: () =>
+      runMaintenanceStatement(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`).catch(() =>
+        runMaintenanceStatement(serverUrl, `DROP DATABASE ${name}`),
+      ),
   };
 }

@@ -85,7 +85,7 @@ function renderCardChoices(texts: Texts): string {
   return `<fieldset><legend>${texts.chooseCard}</legend>${choices.join('')}</fieldset>`;
 }
 
-function renderActions(payment: PaymentRow, texts: Texts, amount: string): string {
+function renderPaymentForm(payment: PaymentRow, texts: Texts, amount: string): string {
   const { status } = payment;
   const prompt =
     status === 'requires_payment_method'
@@ -113,7 +113,7 @@ export function renderCheckoutPage(payment: PaymentRow): string {
 <main>
   <h1>${texts.title}</h1>
   <div><p class="amount">${amount}</p><p>${escapeHtml(payment.description)}</p></div>
-  ${renderActions(payment, texts, amount)}
+  ${renderPaymentForm(payment, texts, amount)}
   <a href="${escapeHtml(buildReturnUrl(payment))}">${texts.back}</a>
   <p class="muted">${texts.note}</p>
 </main>

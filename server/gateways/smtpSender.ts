@@ -15,7 +15,7 @@ export interface SmtpSettings {
   timeoutMs: number;
 }
 
-export interface SmtpSender extends MessageSender {
+interface SmtpSender extends MessageSender {
   close(): void;
 }
 

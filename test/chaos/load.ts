@@ -10,7 +10,7 @@ const PURCHASE_INTERVAL_MS = 150;
 const RIDE_INTERVAL_MS = 2000;
 const CANCELLED_PERCENT = 15;
 
-export interface LoadRecord {
+interface LoadRecord {
   /** The id that the server gave for each idempotency key. */
   acknowledgedIds: string[];
   /** By HTTP status, or `no reply`. */

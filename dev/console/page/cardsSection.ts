@@ -21,7 +21,7 @@ function renderPills(card: CardSnapshot): Html {
   return joinHtml(pills);
 }
 
-function renderActions(card: CardSnapshot, isOnPhone: boolean): Html {
+function renderCardButtons(card: CardSnapshot, isOnPhone: boolean): Html {
   const path = `/cards/${card.number}`;
   const buildUpdate = (body: object): ConsoleRequest => ({ method: 'PATCH', path, body });
   const phoneButton = isOnPhone
@@ -58,7 +58,7 @@ function renderCard(card: CardSnapshot, isOnPhone: boolean): Html {
       <div id="qr-${number}" popover>${qrCode}</div>
     </div>
     <div class="wrap">${renderPills(card)}</div>
-    <div class="card-actions">${renderActions(card, isOnPhone)}</div>
+    <div class="card-actions">${renderCardButtons(card, isOnPhone)}</div>
   </article>`;
 }
 

@@ -2,7 +2,6 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '../../utils/theme';
@@ -28,7 +27,6 @@ interface ScreenProps {
   footer?: ReactNode;
   refreshing?: boolean;
   onRefresh?: () => void;
-  contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -43,7 +41,6 @@ export function Screen({
   footer,
   refreshing = false,
   onRefresh,
-  contentStyle,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -89,16 +86,13 @@ export function Screen({
             contentContainerStyle={[
               styles.content,
               { paddingBottom: space.xxl + (pinnedFooter ? 0 : bottomInset) },
-              contentStyle,
             ]}
           >
             {children}
             {!pinnedFooter && footer}
           </ScrollView>
         ) : (
-          <View
-            style={[styles.fill, !pinnedFooter && { paddingBottom: bottomInset }, contentStyle]}
-          >
+          <View style={[styles.fill, !pinnedFooter && { paddingBottom: bottomInset }]}>
             {children}
           </View>
         )}

@@ -17,6 +17,7 @@ export interface PhotoReader {
   close(): Promise<void>;
 }
 
+/** The thread starts, and loads the models, with the first photo. */
 export function createPhotoReader(): PhotoReader {
   const threadPool = new Piscina<PhotoTask, ParseResult<string>>({
     filename: path.join(__dirname, 'photoWorker.ts'),
@@ -26,6 +27,8 @@ export function createPhotoReader(): PhotoReader {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_TIMEOUT_MS,
+    // With the default limits, V8 lets the garbage of many photos accumulate.
+    resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 },
   });
 
   return {

@@ -6,7 +6,7 @@ import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/apiError';
 import { HOUR_MS } from '../time';
-import type { PhotoReader } from './photoReader';
+import { createPhotoReader } from './photoReader';
 
 const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 /** The photo, with room for the boundaries and headers of the form. */
@@ -30,25 +30,18 @@ async function receivePhoto(request: FastifyRequest): Promise<Buffer> {
   throw new ApiError('photo_invalid');
 }
 
-async function loadPhotoReader(): Promise<PhotoReader> {
-  const { createPhotoReader } = await import('./photoReader');
-  return createPhotoReader();
-}
-
 export async function registerPhotoRoutes(api: Api, context: ServerContext): Promise<void> {
   await api.register(multipart, {
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 8, fieldSize: 1024 },
   });
-  // Loaded on first use, so a process that reads no photo does not load the image libraries.
-  let readerPromise: Promise<PhotoReader> | undefined;
-  api.addHook('onClose', async () => (await readerPromise)?.close());
+  const reader = createPhotoReader();
+  api.addHook('onClose', async () => reader.close());
 
   const schema = { response: { 200: z.object({ number: z.string() }) } };
   api.post('/cards/read-photo', { schema }, async (request) => {
     await consumeRateLimit(context, PHOTO_RATE_LIMIT, request.caller.userId);
     const photo = await receivePhoto(request);
     const config = await context.catalog.getConfig();
-    const reader = await (readerPromise ??= loadPhotoReader());
     return { number: await reader.readCardNumber(photo, config) };
   });
 }

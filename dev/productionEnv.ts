@@ -7,7 +7,8 @@ export function getProductionEnv(backend: Backend, databaseUrl: string): Record<
   const { cardSystem, hyperswitch, smtp } = getGatewaySettings(backend);
   return {
     DATABASE_URL: databaseUrl,
-    PUBLIC_URL: publicUrl,
+    // Production accepts plain HTTP only for localhost, whatever HOST is.
+    PUBLIC_URL: `http://localhost:${new URL(publicUrl).port}`,
     APP_URLS: appUrls.join(','),
     SECRET_KEY: secretKey,
     TRUSTED_PROXIES: 'none',

@@ -18,6 +18,8 @@ import { selectLanguage } from './languageStore';
 import { overviewResource } from './overviewStore';
 import { pushToast } from './toastStore';
 
+const CACHED_RESOURCES = [cardsResource, overviewResource];
+
 let isSignOutRequested = false;
 
 onSignOut(() => void clearAccountCaches());
@@ -34,11 +36,16 @@ export function useIsSignedIn(): boolean {
 /** Reads the stored sign-in and its cached data. Sends no request. */
 export async function restoreSession(): Promise<void> {
   if (await loadCredentials()) {
-    await Promise.all([cardsResource.restoreFromCache(), overviewResource.restoreFromCache()]);
+    await Promise.all(CACHED_RESOURCES.map((resource) => resource.restoreFromCache()));
   } else {
     // The app may have been closed in the middle of a sign-out.
     await clearAccountCaches();
   }
+}
+
+/** Keeps the sign-in and any unanswered purchase. Never rejects. */
+export async function discardCachedResources(): Promise<void> {
+  await Promise.allSettled(CACHED_RESOURCES.map((resource) => resource.discard()));
 }
 
 /** Follows sign-ins, token refreshes and sign-outs in other browser tabs. */

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-export type ToastKind = 'success' | 'error' | 'info';
-export type Toast = { id: number; message: string; kind: ToastKind };
+type ToastKind = 'success' | 'error' | 'info';
+type Toast = { id: number; message: string; kind: ToastKind };
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 

@@ -19,7 +19,7 @@ const ATTENTION_REASONS = [
 ] as const;
 
 export type AttentionReason = (typeof ATTENTION_REASONS)[number];
-export type AttentionItem = { card: Card; reason: AttentionReason };
+type AttentionItem = { card: Card; reason: AttentionReason };
 export type BalanceLevel = 'sufficient' | 'low' | 'insufficient';
 export type RideContext = Pick<OperatorConfig, 'fareCentsByProfile'> & { today: CalendarDate };
 

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TabIcon } from '../../components/shell/TabIcon';
+import { TabScene } from '../../components/shell/TabScene';
 import { useResourceData } from '../../hooks/useResource';
 import { overviewResource } from '../../stores/overviewStore';
 import { colors, fontFamilies, space, textColors, textStyles } from '../../utils/theme';
@@ -30,6 +31,7 @@ export default function TabsLayout(): ReactElement {
 
   return (
     <Tabs
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: textColors.primary,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { discardCachedResources } from '../../stores/sessionStore';
 import { space } from '../../utils/theme';
 import { ErrorState } from '../ui/ErrorState';
 import { Wash } from '../ui/Wash';
@@ -10,8 +11,14 @@ import { AppColumn } from './AppColumn';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
-  // React caches the failed download of a lazy route, so a browser has to reload the page.
-  const handleRetry = Platform.OS === 'web' ? () => location.reload() : retry;
+
+  async function handleRetry(): Promise<void> {
+    // A cached reply that caused the crash would cause it again on every start.
+    await discardCachedResources();
+    // React remembers the failed download of a lazy component until the page reloads.
+    if (Platform.OS === 'web') location.reload();
+    else await retry();
+  }
 
   return (
     <AppColumn>

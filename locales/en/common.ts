@@ -2,7 +2,6 @@ export const common = {
   appName: 'Saldika',
   tagline: 'Always ready to ride',
   retry: 'Try again',
-  cancel: 'Cancel',
   save: 'Save',
   close: 'Close',
   back: 'Back',

@@ -2,7 +2,6 @@ export const common = {
   appName: 'Saldika',
   tagline: 'Siempre a punto',
   retry: 'Reintentar',
-  cancel: 'Cancelar',
   save: 'Guardar',
   close: 'Cerrar',
   back: 'Atrás',

@@ -1,7 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { connectivityStore } from '../../services/http/connectivity';
-import { readAccountCache, writeAccountCache } from '../../services/storage/accountCache';
+import {
+  readAccountCache,
+  removeAccountCache,
+  writeAccountCache,
+} from '../../services/storage/accountCache';
 import { onSignOut } from '../accountScope';
 
 export type ResourceState<Data> = {
@@ -32,6 +36,8 @@ export type Resource<Data> = {
   invalidate(): void;
   /** Fills an empty resource from the disk cache. */
   restoreFromCache(): Promise<void>;
+  /** Empties the resource and its disk cache. */
+  discard(): Promise<void>;
 };
 
 type ResourceOptions<Data> = {
@@ -58,15 +64,16 @@ export function createResource<Data>({
   // A reply that was requested before a change may not include it, so it is requested again.
   let hasChangedSinceRequest = false;
 
-  onSignOut(() => {
-    currentRequest = null;
-    store.setState(store.getInitialState());
-  });
-
+  onSignOut(restoreInitialState);
   connectivityStore.subscribe(({ isOffline }, previousState) => {
     if (previousState.isOffline && !isOffline && store.getState().error && !currentRequest)
       invalidate();
   });
+
+  function restoreInitialState(): void {
+    currentRequest = null;
+    store.setState(store.getInitialState());
+  }
 
   function invalidate(): void {
     store.setState({ isStale: true, error: null });
@@ -117,6 +124,7 @@ export function createResource<Data>({
     store,
     setData,
     loadFrom,
+    invalidate,
     restoreFromCache,
     getData: () => store.getState().data,
     load: () => currentRequest ?? loadFrom(fetchData),
@@ -128,6 +136,9 @@ export function createResource<Data>({
       }
       hasChangedSinceRequest = true;
     },
-    invalidate,
+    async discard() {
+      restoreInitialState();
+      if (cacheKey) await removeAccountCache(cacheKey);
+    },
   };
 }

@@ -39,6 +39,34 @@ test('My Cards reloads when it regains focus', async ({ page, harness, rider }) 
   await expect(page.getByText('About 6 rides')).toBeVisible();
 });
 
+test('My Cards is out of the keyboard’s reach behind another tab', async ({ page, rider }) => {
+  await page.goto('/');
+  await expect(page.getByText('No cards linked yet')).toBeVisible();
+  await page.getByRole('button', { name: 'Open your account' }).click();
+
+  await expect(page.getByText(rider.email)).toBeVisible();
+  await expect(page.getByText('Link a card')).toBeHidden();
+});
+
+test('a render error shows the crash screen, which can retry', async ({
+  page,
+  rider,
+  consoleErrors,
+}) => {
+  await rider.linkNewCard({ walletBalanceCents: 300 });
+  await page.route(
+    '**/api/cards',
+    (route) => route.fulfill({ json: [{ lastSyncedAt: 'never' }] }),
+    { times: 1 },
+  );
+  await page.goto('/');
+  await expect(page.getByText('This screen couldn’t be shown')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('€3.00')).toBeVisible();
+  expect(consoleErrors.splice(0)).not.toEqual([]);
+});
+
 test('the attention line names the most urgent card and opens its fix', async ({ page, rider }) => {
   const tomorrow = addCalendarDays(toCalendarDate(new Date(), 'Europe/Madrid'), 1);
   const passCard = await rider.linkNewCard({ ...PASS_FIELDS, alias: 'Ana', passExpiry: tomorrow });

@@ -55,10 +55,14 @@ test('one failing route does not cause a series of reloads', async ({ page }) =>
 
 test('cached cards show while the server hangs, then become read-only', async ({ page }) => {
   await page.route('**/api/**', () => undefined);
+  await page.clock.install();
+  const request = page.waitForRequest('**/api/cards');
   await page.reload();
 
   await expect(page.getByText('€3.00')).toBeVisible();
-  await expect(page.getByText('Offline', { exact: true })).toBeVisible({ timeout: 30_000 });
+  await request;
+  await page.clock.fastForward('00:10');
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Top up' })).toBeDisabled();
 });
 

@@ -21,9 +21,11 @@ export function useCheckoutPage(topUpId: string): { isOpen: boolean; open: () =>
     { toastOnError: true },
   );
 
-  const openIfNew = useEffectEvent((isNew: boolean) => isNew && run());
+  const openIfNew = useEffectEvent(async () => {
+    if (await acknowledgePurchase(topUpId)) await run();
+  });
   useEffect(() => {
-    void acknowledgePurchase(topUpId).then((isNew) => openIfNew(isNew));
+    void openIfNew();
   }, [topUpId]);
 
   return { isOpen: isBusy, open: run };

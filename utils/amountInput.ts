@@ -48,8 +48,8 @@ export function getAmountErrorMessage(code: ErrorCode, limits: AmountLimits): st
 export function getCapacityMessage(card: Card, limits: AmountLimits): string {
   const capacityCents = getRemainingCapacityCents(card, limits);
   const availableCents = capacityCents - (capacityCents % CENTS_PER_EURO);
-  const cap = formatMoneyShort(limits.maxBalanceCents);
-  return availableCents < limits.minTopUpCents
-    ? i18n.t('purchase.amount.full', { cap })
-    : i18n.t('purchase.amount.overCap', { cap, available: formatMoneyShort(availableCents) });
+  return i18n.t('purchase.amount.overCap', {
+    cap: formatMoneyShort(limits.maxBalanceCents),
+    available: formatMoneyShort(availableCents),
+  });
 }

@@ -5,11 +5,8 @@ import { useQrScan } from '../../hooks/useQrScan';
 import { Banner } from '../ui/Banner';
 import { Text } from '../ui/Text';
 import type { CameraReaderProps } from './cameraReaderProps';
-import { prepareQrDecoder } from './qrDecoder';
 import { TypeInsteadLink } from './TypeInsteadLink';
 import { Viewfinder } from './Viewfinder';
-
-prepareQrDecoder();
 
 export function QrScanner({ config, onMountError }: CameraReaderProps): ReactElement {
   const { t } = useTranslation();

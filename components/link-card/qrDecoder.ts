@@ -1,2 +1,2 @@
 /** iOS and Android decode QR codes natively, so only the web needs a decoder. */
-export function prepareQrDecoder(): void {}
+export async function prepareQrDecoder(): Promise<void> {}

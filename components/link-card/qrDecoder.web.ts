@@ -1,8 +1,8 @@
-import { prepareZXingModule } from 'barcode-detector';
 import { Asset } from 'expo-asset';
 import decoderModule from 'zxing-wasm/reader/zxing_reader.wasm';
 
 /** Points expo-camera's decoder at the bundled WebAssembly file instead of its default CDN. */
-export function prepareQrDecoder(): void {
+export async function prepareQrDecoder(): Promise<void> {
+  const { prepareZXingModule } = await import('barcode-detector');
   prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoderModule).uri } });
 }

@@ -7,15 +7,11 @@ import { Pulse } from '../ui/Pulse';
 
 /** The contactless symbol. Its halo pulses while the reader is active. */
 export function ContactlessGlyph({ isActive }: { isActive: boolean }): ReactElement {
+  if (!isActive) return <IconCircle icon="radio-outline" size={56} tone="warning" />;
   return (
     <View style={styles.frame}>
-      {isActive && <Pulse style={[StyleSheet.absoluteFill, styles.halo]} />}
-      <IconCircle
-        icon="radio-outline"
-        size={64}
-        tone={isActive ? 'primary' : 'warning'}
-        variant={isActive ? 'solid' : 'tint'}
-      />
+      <Pulse style={[StyleSheet.absoluteFill, styles.halo]} />
+      <IconCircle icon="radio-outline" size={64} variant="solid" />
     </View>
   );
 }

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import type { ErrorCode } from '../../domain/errors';
 import { checkWalletTopUp } from '../../domain/topUpRules';
@@ -19,6 +20,7 @@ interface AmountPickerProps extends StepProps {
   errorCode: ErrorCode | null;
   /** Whether the rider has tried to continue with the current text. */
   isSubmitted: boolean;
+  inputRef: Ref<TextInput>;
   onSubmit: () => void;
 }
 
@@ -29,6 +31,7 @@ export function AmountPicker({
   onChange,
   errorCode,
   isSubmitted,
+  inputRef,
   onSubmit,
 }: AmountPickerProps): ReactElement {
   const { t } = useTranslation();
@@ -62,6 +65,7 @@ export function AmountPicker({
         onChange={(amountText) => onChange({ amountText, isCustomAmount: false })}
       />
       <TextField
+        ref={inputRef}
         label={t('purchase.amount.customLabel')}
         hint={options.some(({ disabled }) => disabled) ? capacityMessage : limitsHint}
         error={getFieldError()}

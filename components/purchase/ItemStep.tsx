@@ -1,25 +1,34 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
+import { getRemainingCapacityCents } from '../../domain/topUpRules';
 import { parseWalletTopUp } from '../../utils/amountInput';
-import { CardHero } from '../cards/CardHero';
+import { formatMoneyShort } from '../../utils/money';
+import { Banner } from '../ui/Banner';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
 import { AmountPicker } from './AmountPicker';
 import { PassPicker } from './PassPicker';
 import type { StepProps } from './stepProps';
 import { StepScreen } from './StepScreen';
+import { TargetCard } from './TargetCard';
 
 export function ItemStep(props: StepProps): ReactElement {
   const { card, overview, draft, onChange } = props;
+  const { config } = overview;
   const { t } = useTranslation();
   const [submittedText, setSubmittedText] = useState<string | null>(null);
-  const amount = parseWalletTopUp(draft.amountText, card, overview.config);
+  const amountInputRef = useRef<TextInput>(null);
+  const amount = parseWalletTopUp(draft.amountText, card, config);
   const isPass = draft.kind === 'pass';
+  const isWalletFull = getRemainingCapacityCents(card, config) < config.minTopUpCents;
 
   function handleContinue(): void {
-    if (isPass || amount.ok) onChange({ step: 'channel' });
-    else setSubmittedText(draft.amountText);
+    if (isPass || amount.ok) return onChange({ step: 'channel' });
+    setSubmittedText(draft.amountText);
+    // Focusing scrolls the field into view.
+    amountInputRef.current?.focus();
   }
 
   return (
@@ -28,11 +37,11 @@ export function ItemStep(props: StepProps): ReactElement {
       step="item"
       action={{
         label: t('common.continue'),
-        disabled: isPass && !draft.pass,
+        disabled: isPass ? !draft.pass : isWalletFull,
         onPress: handleContinue,
       }}
     >
-      <CardHero card={card} />
+      <TargetCard card={card} />
       <SegmentedControl
         label={t('purchase.kind.label')}
         options={[
@@ -52,13 +61,18 @@ export function ItemStep(props: StepProps): ReactElement {
           {t('errors.pass_requires_personalised_card')}
         </Text>
       )}
-      {isPass ? (
-        <PassPicker {...props} />
-      ) : (
+      {isPass && <PassPicker {...props} />}
+      {!isPass && isWalletFull && (
+        <Banner
+          message={t('purchase.amount.full', { cap: formatMoneyShort(config.maxBalanceCents) })}
+        />
+      )}
+      {!isPass && !isWalletFull && (
         <AmountPicker
           {...props}
           errorCode={amount.ok ? null : amount.code}
           isSubmitted={submittedText === draft.amountText}
+          inputRef={amountInputRef}
           onSubmit={handleContinue}
         />
       )}

@@ -7,7 +7,6 @@ import { loadTopUpByNfc } from '../../stores/nfcTaps';
 import { formatRelativeDateTime } from '../../utils/dates';
 import { getTopUpStatus, wasCharged } from '../../utils/topUpStatus';
 import { getTopUpTitle } from '../../utils/topUpText';
-import { CardHero } from '../cards/CardHero';
 import { NfcTapPanel } from '../nfc/NfcTapPanel';
 import { FactRow } from '../ui/FactRow';
 import { Text } from '../ui/Text';
@@ -15,6 +14,7 @@ import { OrderSummary } from './OrderSummary';
 import { PassDates } from './PassDates';
 import { describePurchaseResult } from './purchaseResult';
 import { ResultPanel } from './ResultPanel';
+import { TargetCard } from './TargetCard';
 
 interface PurchaseOutcomeProps {
   topUp: TopUp;
@@ -31,7 +31,7 @@ export function PurchaseOutcome({ topUp, needsTap }: PurchaseOutcomeProps): Reac
 
   return (
     <>
-      {card && isCardShown && <CardHero card={card} />}
+      {card && isCardShown && <TargetCard card={card} />}
       {needsTap ? (
         <NfcTapPanel
           storedProblem={topUp.isInDoubt ? 'in_doubt' : undefined}

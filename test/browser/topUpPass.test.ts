@@ -36,6 +36,14 @@ test('acceptance check 7: Child profile products', async ({ page, rider }) => {
   await expectAccessible(page);
 });
 
+test('an empty pass list says why', async ({ page, rider }) => {
+  const card = await rider.linkNewCard({ ...PERSONALISED, profileCode: 'other' });
+  await page.goto(`/cards/${card.id}/top-up?kind=pass`);
+
+  await expect(getVisibleText(page, 'none on sale for the Other profile')).toBeVisible();
+  await expect(getButton(page, 'Continue')).toBeDisabled();
+});
+
 test('a free pass skips payment', async ({ page, rider }) => {
   const card = await rider.linkNewCard({ ...PERSONALISED, profileCode: 'child' });
   await page.goto(`/cards/${card.id}/top-up?kind=pass`);

@@ -118,6 +118,23 @@ test('a double tap on Pay sends one purchase', async ({ page, harness, rider }) 
   expect(await harness.devConsole.getBooks(card.number)).toMatchObject({ capturedCents: 1000 });
 });
 
+test('a double tap on Continue stops at the review', async ({ page, rider }) => {
+  const card = await rider.linkNewCard();
+  await rider.savePaymentMethod();
+  await page.clock.install();
+  await page.goto(`/cards/${card.id}/top-up`);
+  await getButton(page, 'Continue').click();
+  await expect(page.getByRole('radio', { name: 'NFC' })).toBeVisible();
+
+  // With the clock paused, the gap between the two clicks does not depend on the machine's load.
+  await page.clock.pauseAt(Date.now() + 5_000);
+  await getButton(page, 'Continue').dblclick();
+  await page.clock.resume();
+
+  await expect(getButton(page, 'Pay €10.00')).toBeEnabled();
+  expect((await rider.get('/topups')).body).toEqual([]);
+});
+
 test('a checkout that the rider left is resumed from My Cards', async ({ page, rider }) => {
   await openWalletReview(page, await rider.linkNewCard({ alias: 'Ana' }));
   await pressPay(page);

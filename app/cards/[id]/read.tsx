@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardHero } from '../../../components/cards/CardHero';
 import { NfcTapPanel } from '../../../components/nfc/NfcTapPanel';
 import { ResultPanel } from '../../../components/purchase/ResultPanel';
+import { TargetCard } from '../../../components/purchase/TargetCard';
 import { ResourceView } from '../../../components/shell/ResourceView';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
@@ -28,7 +28,7 @@ export default function ReadCardRoute(): ReactElement {
       <ResourceView resource={cardResource}>
         {(card) => (
           <>
-            <CardHero card={card} />
+            <TargetCard card={card} />
             {!card.isPhysical && <Banner kind="warning" message={t('errors.card_not_physical')} />}
             {card.isPhysical && !isRead && (
               <NfcTapPanel

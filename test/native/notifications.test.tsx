@@ -39,10 +39,12 @@ test('a pushed notice appears in the open inbox', async () => {
   await screen.findByText('No notifications yet');
   await waitFor(() => expect(push.onNotice).toHaveBeenCalled());
 
-  await (await signIn()).linkCard(card.number);
-  const [notice] = (await rider.get('/notices')).body;
-  const [handleNotice] = push.onNotice.mock.lastCall!;
-  await act(async () => handleNotice(notice));
+  await act(async () => {
+    await (await signIn()).linkCard(card.number);
+    const [notice] = (await rider.get('/notices')).body;
+    const [handleNotice] = push.onNotice.mock.lastCall!;
+    handleNotice(notice);
+  });
 
   expect(await screen.findByRole('button', { name: /^Unread, Someone else linked/ })).toBeTruthy();
 });

@@ -103,6 +103,7 @@ test('signing out deletes the shared files', async () => {
   const { uri } = await waitForShareSheet();
 
   await act(signOut);
+  await screen.findByText('Always ready to ride');
 
   expect(new File(uri).exists).toBe(false);
 });

@@ -1,3 +1,4 @@
+import { hasUpcomingPass } from '../domain/automaticCharges';
 import { countDaysBetween, type CalendarDate } from '../domain/calendarDate';
 import { EXPIRY_WARNING_DAYS, PASS_ENDING_DAYS } from '../domain/limits';
 import type { Card } from '../domain/schemas/cards';
@@ -60,9 +61,7 @@ function checkReasons(card: Card, context: RideContext): Partial<Record<Attentio
 
   const balanceLevel = card.pendingTopUps.length > 0 ? null : getBalanceLevel(card, context);
   const isRenewalArranged =
-    card.queuedPass !== null ||
-    isAutomated(card.passRenewal) ||
-    card.pendingTopUps.some(({ kind }) => kind === 'pass');
+    hasUpcomingPass(card, card.pendingTopUps) || isAutomated(card.passRenewal);
   return {
     noRides: balanceLevel === 'insufficient',
     lowBalance: balanceLevel === 'low' && !isAutomated(card.autoRecharge),

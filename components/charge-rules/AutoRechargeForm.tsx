@@ -4,6 +4,11 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import {
+  acceptsAutomaticCharges,
+  getAutoRechargeTiming,
+  type AutoRechargeTiming,
+} from '../../domain/automaticCharges';
 import type { AutoRechargeRule } from '../../domain/schemas/chargeRules';
 import { saveAutoRecharge } from '../../stores/chargeRulesStore';
 import { getPresetAmountsCents } from '../../utils/amountInput';
@@ -13,7 +18,6 @@ import {
   type AmountFields,
   type RuleAmounts,
 } from '../../utils/autoRechargeForm';
-import { forecastAutoRecharge, type AutoRechargeForecast } from '../../utils/chargeForecast';
 import { formatDateTime } from '../../utils/dates';
 import { formatMoneyShort } from '../../utils/money';
 import { space } from '../../utils/theme';
@@ -44,9 +48,16 @@ export function AutoRechargeForm({
     name: ['threshold', 'topUp', 'monthlyLimit', 'paymentMethodId'],
   });
   const amounts = parseAmountFields({ threshold, topUp, monthlyLimit }, config);
-  const forecast: AutoRechargeForecast = amounts.ok
-    ? forecastAutoRecharge(card, { ...rule, ...amounts.value }, config, serverTime)
-    : { kind: 'notDue' };
+  const forecast: AutoRechargeTiming =
+    amounts.ok && acceptsAutomaticCharges(card)
+      ? getAutoRechargeTiming(
+          card,
+          card.pendingTopUps,
+          { ...rule, ...amounts.value },
+          config,
+          new Date(serverTime),
+        )
+      : { kind: 'notDue' };
 
   function saveRule(enabled: boolean): Promise<void> {
     // Only turning the rule off gets here with invalid fields, and then keeps the saved amounts.
@@ -110,7 +121,7 @@ function describeRule(
   t: TFunction,
   { thresholdCents, topUpCents, monthlyLimitCents }: RuleAmounts,
   method: string,
-  forecast: AutoRechargeForecast,
+  forecast: AutoRechargeTiming,
 ): string {
   const values = {
     threshold: formatMoneyShort(thresholdCents),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { acceptsAutomaticCharges, isPassRenewalDue } from '../../domain/automaticCharges';
 import { addCalendarDays } from '../../domain/calendarDate';
 import { PASS_ENDING_DAYS } from '../../domain/limits';
 import type { PassRenewalRule } from '../../domain/schemas/chargeRules';
@@ -10,7 +11,6 @@ import { useResource } from '../../hooks/useResource';
 import { savePassRenewal } from '../../stores/chargeRulesStore';
 import { getPassProductsResource } from '../../stores/passesStore';
 import { ApiError } from '../../utils/apiError';
-import { isPassRenewalDue } from '../../utils/chargeForecast';
 import { formatCalendarDate } from '../../utils/dates';
 import { formatMoney, formatMoneyShort } from '../../utils/money';
 import { ResourceView } from '../shell/ResourceView';
@@ -42,7 +42,10 @@ export function PassRenewalForm({
   const paymentMethodId = useWatch({ control: form.control, name: 'paymentMethodId' });
   const product = products.data?.find(({ id }) => id === field.value);
   // The server charges a period once, even if that charge was refunded.
-  const isDue = isPassRenewalDue(card, today) && rule.pauseReason !== 'renewal_cancelled';
+  const isDue =
+    acceptsAutomaticCharges(card) &&
+    isPassRenewalDue(card, card.pendingTopUps, today) &&
+    rule.pauseReason !== 'renewal_cancelled';
 
   async function saveRule(enabled: boolean): Promise<void> {
     // A rule whose pass is no longer on sale can still be turned off.

@@ -10,7 +10,7 @@ import { notifyRulePayer } from './pauseRules';
 /** Sums what auto-recharge charged one account for one card in this calendar month, net of refunds. */
 export async function sumMonthlyCharges(
   db: Database,
-  { cardNumber, linkId }: Pick<ChargeRuleRow, 'cardNumber' | 'linkId'>,
+  { userId, linkId }: Pick<ChargeRuleRow, 'userId' | 'linkId'>,
   now: Date,
   timeZone: string,
 ): Promise<number> {
@@ -18,7 +18,7 @@ export async function sumMonthlyCharges(
   const { totalCents } = await db
     .selectFrom('topUps')
     .select(sql<number>`coalesce(sum(captured_cents), 0)`.as('totalCents'))
-    .where((eb) => eb.and({ cardNumber, linkId, channel: 'auto', kind: 'wallet' }))
+    .where((eb) => eb.and({ userId, linkId, channel: 'auto', kind: 'wallet' }))
     .where('state', 'not in', ['failed', 'refunded'])
     .where('paidAt', '>=', monthStart)
     .executeTakeFirstOrThrow();
@@ -29,11 +29,10 @@ export async function sumMonthlyCharges(
 export async function updateMonthlyLimitStatus(
   { trx, config, now, today }: CardEvaluation,
   rule: ChargeRuleRow,
-): Promise<{ isLimitReached: boolean }> {
+  isLimitReached: boolean,
+): Promise<void> {
   const limitCents = rule.monthlyLimitCents;
-  if (limitCents === null) return { isLimitReached: false };
-  const chargedCents = await sumMonthlyCharges(trx, rule, now, config.timeZone);
-  const isLimitReached = chargedCents + rule.amountCents > limitCents;
+  if (limitCents === null) return;
 
   const nextMonthStart = addMonths(startOfMonth(now, { in: tz(config.timeZone) }), 1);
   await trx
@@ -45,5 +44,4 @@ export async function updateMonthlyLimitStatus(
     const eventKey = `monthly_limit_reached:${rule.linkId}:${today.slice(0, 7)}:${limitCents}`;
     await notifyRulePayer(trx, rule, { kind: 'monthly_limit_reached', limitCents }, now, eventKey);
   }
-  return { isLimitReached };
 }

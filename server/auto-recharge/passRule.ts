@@ -1,13 +1,11 @@
-import { countDaysBetween, type CalendarDate } from '../../domain/calendarDate';
-import { PASS_ENDING_DAYS } from '../../domain/limits';
-import type { CardFacts } from '../../domain/schemas/cards';
+import { isPassRenewalDue } from '../../domain/automaticCharges';
 import type { CardEvaluation } from '../cards/evaluation';
 import type { ServerContext } from '../context';
 import { matchAny } from '../db/expressions';
 import type { ChargeRuleRow } from '../db/tables/cards';
 import { getOperatorDate } from '../operator/operatorDate';
 import type { PassOffer } from '../topups/admission';
-import { checkPassAdmission, fetchPassOffer, hasUpcomingPass } from '../topups/admission';
+import { checkPassAdmission, fetchPassOffer } from '../topups/admission';
 import type { RuleDecision } from './ruleDecision';
 
 /** By `getOfferKey`. null means that the product is no longer on sale. */
@@ -15,10 +13,6 @@ export type RenewalOffers = Map<string, PassOffer | null>;
 
 function getOfferKey(rule: Pick<ChargeRuleRow, 'cardNumber' | 'passProductId'>): string {
   return `${rule.cardNumber}:${rule.passProductId}`;
-}
-
-function isPassEnding({ passExpiry, queuedPass }: CardFacts, today: CalendarDate): boolean {
-  return !queuedPass && !!passExpiry && countDaysBetween(today, passExpiry) <= PASS_ENDING_DAYS;
 }
 
 /** Quotes the renewals that are due. It runs first, as no external call holds a card lock. */
@@ -37,7 +31,7 @@ export async function fetchRenewalOffers(
   const today = await getOperatorDate(context);
 
   const offers: RenewalOffers = new Map();
-  for (const rule of rules.filter(({ facts }) => isPassEnding(facts, today))) {
+  for (const rule of rules.filter(({ facts }) => isPassRenewalDue(facts, [], today))) {
     const offer = await fetchPassOffer(context, rule.cardNumber, rule.passProductId);
     offers.set(getOfferKey(rule), offer);
   }
@@ -66,7 +60,7 @@ export async function evaluatePassRule(
 ): Promise<RuleDecision> {
   const { card, openTopUps, today } = evaluation;
   const passOffer = offers.get(getOfferKey(rule));
-  const isDue = isPassEnding(card.facts, today) && !hasUpcomingPass(card.facts, openTopUps);
+  const isDue = isPassRenewalDue(card.facts, openTopUps, today);
   if (!isDue || passOffer === undefined) return { action: 'wait' };
 
   // The renewal of this period ended without a pass, so the rule must not keep showing as active.

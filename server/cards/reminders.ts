@@ -1,9 +1,9 @@
+import { hasUpcomingPass } from '../../domain/automaticCharges';
 import { addCalendarDays, type CalendarDate } from '../../domain/calendarDate';
 import { EXPIRY_WARNING_DAYS, PASS_ENDING_DAYS } from '../../domain/limits';
 import type { CardLinkRow } from '../db/tables/cards';
 import type { NoticeContent } from '../notices/noticeContent';
 import { toZonedInstant } from '../time';
-import { hasUpcomingPass } from '../topups/admission';
 import { updateLink } from './cardRows';
 import type { CardEvaluation } from './evaluation';
 import { notifyLink } from './linkNotices';

@@ -1,3 +1,4 @@
+import { hasUpcomingPass } from '../../domain/automaticCharges';
 import { countDaysBetween } from '../../domain/calendarDate';
 import type { ErrorCode } from '../../domain/errors';
 import type { CardFacts } from '../../domain/schemas/cards';
@@ -6,7 +7,7 @@ import type { AmountLimits } from '../../domain/topUpRules';
 import { checkPassEligibility, checkPassStart, checkWalletTopUp } from '../../domain/topUpRules';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
-import { isOpenTopUp } from '../db/expressions';
+import { isOpenTopUp, matchAny } from '../db/expressions';
 import type { TopUpRow } from '../db/tables/topUps';
 import type { PassPeriod } from '../gateways/cardSystem';
 import type { PassFields } from './insertTopUp';
@@ -24,11 +25,14 @@ export interface PassOffer {
  * Lists the open top-ups of all accounts. Call it after `lockCard`, as a separate statement: one
  * that locks and sums would read the snapshot taken before it waited for the lock.
  */
-export function listOpenTopUps(db: Database, cardNumber: string): Promise<OpenTopUp[]> {
+export function listOpenTopUps(
+  db: Database,
+  ...cardNumbers: string[]
+): Promise<(OpenTopUp & { cardNumber: string })[]> {
   return db
     .selectFrom('topUps')
-    .select(['kind', 'channel', 'state', 'amountCents'])
-    .where('cardNumber', '=', cardNumber)
+    .select(['cardNumber', 'kind', 'channel', 'state', 'amountCents'])
+    .where('cardNumber', '=', matchAny(cardNumbers))
     .where(isOpenTopUp)
     .execute();
 }
@@ -37,10 +41,6 @@ export function sumWalletCents(openTopUps: OpenTopUp[]): number {
   return openTopUps
     .filter((topUp) => topUp.kind === 'wallet')
     .reduce((sum, topUp) => sum + topUp.amountCents, 0);
-}
-
-export function hasUpcomingPass(facts: CardFacts, openTopUps: OpenTopUp[]): boolean {
-  return facts.queuedPass !== null || openTopUps.some((topUp) => topUp.kind === 'pass');
 }
 
 export function checkWalletAdmission(

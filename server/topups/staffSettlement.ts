@@ -47,6 +47,11 @@ async function resolveAsFailed(context: ServerContext, topUp: TopUpRow): Promise
     if (order.status === 'loaded') {
       throw new SettlementError('The card system reports the order as loaded');
     }
+    // An in-doubt order cannot be cancelled. Only this server can start the load of an NFC order,
+    // but any bus loads the others.
+    if (order.status === 'in_doubt' && topUp.channel !== 'nfc') {
+      throw new SettlementError('The order is in doubt, and a bus could load it after the refund');
+    }
   }
   return createFailureResult('staff_decision', context.clock.now());
 }

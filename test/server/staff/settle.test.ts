@@ -26,8 +26,8 @@ function runSettle(referenceOrId: string, resolution: string) {
   return runStaffCommand(harness.context, 'settle', referenceOrId, resolution, ...auditArguments);
 }
 
-async function createTopUpInDoubt() {
-  const topUp = await rider.buyTopUp(card, { channel: 'nfc' });
+async function createTopUpInDoubt(channel = 'nfc') {
+  const topUp = await rider.buyTopUp(card, { channel });
   await relayUntilCommit(
     rider,
     (hex) => harness.devConsole.transmitApdu(card.number, hex),
@@ -85,6 +85,13 @@ describe('settle', () => {
 
     expect(output).toContain('settle:refund by marta: Ticket 42');
     expect(await harness.devConsole.getBooks(card.number)).toMatchObject({ refundedCents: 1000 });
+  });
+
+  test('refuses to refund an order in doubt that a bus can still load', async () => {
+    const topUp = await createTopUpInDoubt('online');
+
+    expect((await runSettle(topUp.reference, 'refund')).exitCode).toBe(2);
+    expect(await harness.devConsole.getBooks(card.number)).toMatchObject({ refundedCents: 0 });
   });
 
   test('retries a failed refund', async () => {

@@ -39,7 +39,7 @@ export function CardHero({ card, showFullNumber = false, onPress }: CardHeroProp
     <HeroPanel style={styles.panel}>
       <View style={[styles.top, isLargeText && styles.stacked]}>
         <View style={styles.shrink}>
-          <Text variant="subheading" color="inverse" numberOfLines={isLargeText ? 4 : 2}>
+          <Text variant="subheading" color="inverse">
             {texts.name}
           </Text>
           <View style={styles.inlineTexts}>

@@ -3,7 +3,7 @@ export const auth = {
     steps: {
       check: 'Consulta cada saldo',
       topUp: 'Recarga donde estés',
-      ride: 'Pasa la tarjeta y viaja',
+      ride: 'Valida y sube al bus',
     },
     emailAction: 'Continuar con el correo',
     reassurance: 'Sin contraseñas.\n¿Es tu primera vez? Al entrar se crea tu cuenta.',
@@ -27,7 +27,7 @@ export const auth = {
     help: 'El código vale 10 minutos.\n¿No llega? Mira en la carpeta de correo no deseado.',
   },
   passkey: {
-    action: 'Entrar con llave de acceso',
+    action: 'Usar llave de acceso',
     retry: 'Reintentar con la llave de acceso',
   },
 };

@@ -1,25 +1,36 @@
 import type { Overview } from '../../domain/schemas/account';
 import type { ServerContext } from '../context';
-import { countUnreadNotices } from '../notices/noticeQueries';
-import { listPaymentMethods } from '../payment-methods/paymentMethods';
-import { listTopUps, listUnfinishedTopUps } from '../topups/topUpQueries';
-import { getUser } from './users';
+import { toJsonArray } from '../db/expressions';
+import { selectUnreadCount } from '../notices/noticeQueries';
+import { selectPaymentMethods } from '../payment-methods/paymentMethods';
+import { selectTopUpPage, selectUnfinishedTopUps } from '../topups/topUpQueries';
+import { createDeletedAccountError, toUser } from './users';
 
 const RECENT_TOP_UP_COUNT = 4;
 
-/** Reads stored data only, so it answers while the card system or the gateway is down. */
+/** One query on stored data, so it answers while the card system or the gateway is down. */
 export async function getOverview(
   { db, catalog, clock }: ServerContext,
   userId: string,
 ): Promise<Overview> {
-  // In series, so that one request takes one connection of the pool at a time.
+  const row = await db
+    .selectFrom('users')
+    .selectAll()
+    .select([
+      selectUnreadCount(userId).as('unreadNoticeCount'),
+      toJsonArray(selectTopUpPage(userId, { limit: RECENT_TOP_UP_COUNT })).as('recentTopUps'),
+      toJsonArray(selectUnfinishedTopUps(userId)).as('unfinishedTopUps'),
+      toJsonArray(selectPaymentMethods(userId)).as('paymentMethods'),
+    ])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(createDeletedAccountError);
   return {
-    user: await getUser(db, userId),
+    user: toUser(row),
     config: await catalog.getConfig(),
     serverTime: clock.now().toISOString(),
-    unreadNoticeCount: await countUnreadNotices(db, userId),
-    recentTopUps: await listTopUps(db, userId, { limit: RECENT_TOP_UP_COUNT }),
-    unfinishedTopUps: await listUnfinishedTopUps(db, userId),
-    paymentMethods: await listPaymentMethods(db, userId),
+    unreadNoticeCount: row.unreadNoticeCount,
+    recentTopUps: row.recentTopUps,
+    unfinishedTopUps: row.unfinishedTopUps,
+    paymentMethods: row.paymentMethods,
   };
 }

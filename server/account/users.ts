@@ -5,11 +5,11 @@ import type { UserRow } from '../db/tables/accounts';
 import { ApiError } from '../http/apiError';
 
 /** The account was deleted after the request was authenticated. */
-function createDeletedAccountError(): ApiError {
+export function createDeletedAccountError(): ApiError {
   return new ApiError('unauthorized');
 }
 
-function toUser(row: UserRow): User {
+export function toUser(row: UserRow): User {
   return {
     id: row.id,
     email: row.email,

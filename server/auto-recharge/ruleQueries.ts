@@ -1,11 +1,12 @@
 import type { Database } from '../db/database';
+import { matchAny } from '../db/expressions';
 import type { ChargeRuleRow } from '../db/tables/cards';
 
-export function listRules(db: Database, cardNumber: string): Promise<ChargeRuleRow[]> {
+export function listRules(db: Database, ...cardNumbers: string[]): Promise<ChargeRuleRow[]> {
   return db
     .selectFrom('chargeRules')
     .selectAll()
-    .where('cardNumber', '=', cardNumber)
+    .where('cardNumber', '=', matchAny(cardNumbers))
     .orderBy('kind')
     .execute();
 }

@@ -9,9 +9,9 @@ import { canReportLost } from './permissions';
 
 type OpenTopUp = PendingTopUp & { userId: string | null };
 
-type CardListRow = Pick<
+export type CardListRow = Pick<
   CardLinkRow,
-  'id' | 'alias' | 'linkMethod' | 'role' | 'lowBalanceAlertCents' | 'lastTopUpCents'
+  'id' | 'userId' | 'alias' | 'linkMethod' | 'role' | 'lowBalanceAlertCents' | 'lastTopUpCents'
 > &
   Pick<CardRow, 'facts' | 'lostByLinkId'> &
   Pick<Card, 'lastSyncedAt' | 'lostAt'> & {
@@ -21,9 +21,10 @@ type CardListRow = Pick<
   };
 
 /** The most frequent query of the API: one round trip, and no query builder on the way. */
-const LIST_CARDS_SQL = `
+export const LIST_CARDS_SQL = `
   SELECT
     link.id, link.alias, link.role, card.facts,
+    link.user_id AS "userId",
     link.link_method AS "linkMethod",
     link.low_balance_alert_cents AS "lowBalanceAlertCents",
     link.last_top_up_cents AS "lastTopUpCents",
@@ -58,18 +59,18 @@ function toPendingTopUps(openTopUps: OpenTopUp[], viewerId: string): PendingTopU
     .map(({ userId, ...topUp }) => ({ ...topUp, id: userId === viewerId ? topUp.id : null }));
 }
 
-function toCard(row: CardListRow, userId: string, now: Date): Card {
+export function toCard(row: CardListRow, now: Date): Card {
   const openTopUps = row.openTopUps ?? [];
   const rules = row.rules ?? [];
   const viewer = { linkId: row.id, isSuspended: row.isAutoChargeSuspended, now };
   return {
     id: row.id,
-    userId,
+    userId: row.userId,
     alias: row.alias,
     lastSyncedAt: row.lastSyncedAt,
     linkMethod: row.linkMethod,
     role: row.role,
-    pendingTopUps: toPendingTopUps(openTopUps, userId),
+    pendingTopUps: toPendingTopUps(openTopUps, row.userId),
     openWalletCents: sumWalletCents(openTopUps),
     autoRecharge: getRuleStatus(rules, 'wallet', viewer),
     passRenewal: getRuleStatus(rules, 'pass', viewer),
@@ -85,7 +86,7 @@ function toCard(row: CardListRow, userId: string, now: Date): Card {
 export async function listCards(context: ServerContext, userId: string): Promise<Card[]> {
   const { rows } = await context.pool.query<CardListRow>(LIST_CARDS_SQL, [userId]);
   const now = context.clock.now();
-  return rows.map((row) => toCard(row, userId, now));
+  return rows.map((row) => toCard(row, now));
 }
 
 export async function getCard(context: ServerContext, userId: string, id: string): Promise<Card> {

@@ -1,6 +1,7 @@
-import type { Expression } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { CardFacts } from '../../domain/schemas/cards';
 import type { Database } from '../db/database';
+import { matchAny } from '../db/expressions';
 import type { CardLinkRow, CardRow } from '../db/tables/cards';
 import type { CardSnapshot } from '../gateways/cardSystem';
 import { createNotFoundError } from '../http/apiError';
@@ -14,18 +15,26 @@ export function toCardFacts({ version, openOrderIds, ...facts }: CardSnapshot): 
   return facts;
 }
 
-/** Does nothing if the stored version is newer, or if no account has ever linked the card. */
-export async function storeSnapshot(
+/** Skips a card whose stored version is newer, and one that no account has ever linked. */
+export async function storeSnapshots(
   db: Database,
-  snapshot: CardSnapshot,
+  snapshots: CardSnapshot[],
   now: Date,
 ): Promise<void> {
-  await db
-    .updateTable('cards')
-    .set({ version: snapshot.version, facts: JSON.stringify(toCardFacts(snapshot)), syncedAt: now })
-    .where('number', '=', snapshot.number)
-    .where('version', '<=', snapshot.version)
-    .execute();
+  const numbers = snapshots.map((snapshot) => snapshot.number);
+  const versions = snapshots.map((snapshot) => snapshot.version);
+  const facts = snapshots.map((snapshot) => JSON.stringify(toCardFacts(snapshot)));
+  await sql`
+    WITH locked AS (
+      SELECT snapshot.*
+      FROM unnest(${numbers}::text[], ${versions}::bigint[], ${facts}::json[])
+        AS snapshot (number, version, facts)
+      JOIN cards USING (number)
+      ORDER BY number FOR NO KEY UPDATE OF cards
+    )
+    UPDATE cards SET version = locked.version, facts = locked.facts, synced_at = ${now}
+    FROM locked WHERE cards.number = locked.number AND cards.version <= locked.version
+  `.execute(db);
 }
 
 /** Serializes all changes to the links, rules and new top-ups of one physical card. */
@@ -36,6 +45,17 @@ export function lockCard(trx: Database, cardNumber: string | Expression<string>)
     .where('number', '=', cardNumber)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+/** As `lockCard`, in ascending order of number. */
+export function lockCards(trx: Database, cardNumbers: string[]): Promise<CardRow[]> {
+  return trx
+    .selectFrom('cards')
+    .selectAll()
+    .where('number', '=', matchAny(cardNumbers))
+    .orderBy('number')
+    .forNoKeyUpdate()
+    .execute();
 }
 
 export async function updateCard(
@@ -93,11 +113,11 @@ export async function assertLinkExists(
 }
 
 /** Oldest first. */
-export function listActiveLinks(db: Database, cardNumber: string): Promise<CardLinkRow[]> {
+export function listActiveLinks(db: Database, ...cardNumbers: string[]): Promise<CardLinkRow[]> {
   return db
     .selectFrom('cardLinks')
     .selectAll()
-    .where('cardNumber', '=', cardNumber)
+    .where('cardNumber', '=', matchAny(cardNumbers))
     .where('unlinkedAt', 'is', null)
     .orderBy('sequence')
     .execute();

@@ -14,7 +14,7 @@ import { HOUR_MS } from '../time';
 import {
   listActiveLinks,
   listLinkedCardNumbers,
-  storeSnapshot,
+  storeSnapshots,
   toCardFacts,
   updateLink,
 } from './cardRows';
@@ -60,7 +60,7 @@ async function upsertCard(trx: Database, snapshot: CardSnapshot, now: Date): Pro
     .onConflict((conflict) => conflict.column('number').doUpdateSet({ nextSyncAt: now }))
     .returningAll()
     .executeTakeFirstOrThrow();
-  await storeSnapshot(trx, snapshot, now);
+  await storeSnapshots(trx, [snapshot], now);
   return card;
 }
 

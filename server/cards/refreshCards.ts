@@ -5,7 +5,7 @@ import type { Database } from '../db/database';
 import { isOpenTopUp, matchAny } from '../db/expressions';
 import type { CardSnapshot } from '../gateways/cardSystem';
 import { advanceTopUp } from '../topups/advanceTopUp';
-import { storeSnapshot } from './cardRows';
+import { storeSnapshots } from './cardRows';
 
 async function markCardUnknown(db: Database, cardNumber: string): Promise<void> {
   await db
@@ -40,7 +40,7 @@ export async function applySnapshots(
 ): Promise<void> {
   const { clock, db, settings } = context;
   const options = { concurrency: settings.workerConcurrency };
-  await pMap(snapshots, (snapshot) => storeSnapshot(db, snapshot, clock.now()), options);
+  await storeSnapshots(db, snapshots, clock.now());
   await pMap(await listOutdatedTopUpIds(db, snapshots), (id) => advanceTopUp(context, id), options);
 }
 

@@ -5,18 +5,21 @@ import { applyRules } from '../auto-recharge/applyRules';
 import { fetchRenewalOffers, type RenewalOffers } from '../auto-recharge/passRule';
 import { listRules } from '../auto-recharge/ruleQueries';
 import type { ServerContext, WorkerTask } from '../context';
+import type { Database } from '../db/database';
 import type { CardLinkRow, ChargeRuleRow } from '../db/tables/cards';
 import type { TopUpRow } from '../db/tables/topUps';
 import { MAX_CARDS_PER_LOOKUP } from '../gateways/cardSystem';
 import { addDuration, MINUTE_MS, SECOND_MS } from '../time';
 import { listOpenTopUps } from '../topups/admission';
-import { listActiveLinks, lockCard, updateCard } from './cardRows';
+import { listActiveLinks, lockCards } from './cardRows';
 import type { CardEvaluation } from './evaluation';
 import { refreshCards } from './refreshCards';
 import { getNextReminderTime, sendDueReminders } from './reminders';
 
 const SWEEP_INTERVAL_MS = 15 * MINUTE_MS;
 const RETRY_DELAY_MS = MINUTE_MS;
+/** Small, because a purchase on any of these cards waits until all are evaluated. */
+const CARDS_PER_TRANSACTION = 20;
 
 function getNextSyncTime(
   evaluation: CardEvaluation,
@@ -33,26 +36,51 @@ function getNextSyncTime(
   return getNextReminderTime(evaluation);
 }
 
-async function evaluateCard(
+async function scheduleSyncs(trx: Database, timesByCard: Map<string, Date | null>): Promise<void> {
+  await sql`
+    UPDATE cards SET next_sync_at = sync.due_at
+    FROM unnest(${[...timesByCard.keys()]}::text[], ${[...timesByCard.values()]}::timestamptz[])
+      AS sync (number, due_at)
+    WHERE cards.number = sync.number
+  `.execute(trx);
+}
+
+async function evaluateCards(
   context: ServerContext,
-  cardNumber: string,
+  cardNumbers: string[],
   renewalOffers: RenewalOffers,
 ): Promise<TopUpRow[]> {
   const config = await context.catalog.getConfig();
   return context.db.transaction().execute(async (trx) => {
-    const card = await lockCard(trx, cardNumber);
-    const links = await listActiveLinks(trx, cardNumber);
-    const rules = (await listRules(trx, cardNumber)).filter((rule) => rule.isEnabled);
-    const openTopUps = await listOpenTopUps(trx, cardNumber);
+    const cards = await lockCards(trx, cardNumbers);
+    const allLinks = await listActiveLinks(trx, ...cardNumbers);
+    const allRules = await listRules(trx, ...cardNumbers);
+    const allOpenTopUps = await listOpenTopUps(trx, ...cardNumbers);
     const now = context.clock.now();
     const today = toCalendarDate(now, config.timeZone);
-    const evaluation = { trx, card, openTopUps, config, now, today };
 
-    const newTopUps = await applyRules(evaluation, rules, renewalOffers);
-    await sendDueReminders({ ...evaluation, openTopUps: [...openTopUps, ...newTopUps] }, links);
-    await updateCard(trx, cardNumber, { nextSyncAt: getNextSyncTime(evaluation, links, rules) });
-    return newTopUps;
+    const allNewTopUps: TopUpRow[] = [];
+    const syncTimesByCard = new Map<string, Date | null>();
+    for (const card of cards) {
+      const links = allLinks.filter((link) => link.cardNumber === card.number);
+      const rules = allRules.filter((rule) => rule.cardNumber === card.number && rule.isEnabled);
+      const openTopUps = allOpenTopUps.filter((topUp) => topUp.cardNumber === card.number);
+      const evaluation = { trx, card, openTopUps, config, now, today };
+
+      const newTopUps = await applyRules(evaluation, rules, renewalOffers);
+      await sendDueReminders({ ...evaluation, openTopUps: [...openTopUps, ...newTopUps] }, links);
+      allNewTopUps.push(...newTopUps);
+      syncTimesByCard.set(card.number, getNextSyncTime(evaluation, links, rules));
+    }
+    await scheduleSyncs(trx, syncTimesByCard);
+    return allNewTopUps;
   });
+}
+
+function* splitIntoGroups(cardNumbers: string[]): Generator<string[]> {
+  for (let start = 0; start < cardNumbers.length; start += CARDS_PER_TRANSACTION) {
+    yield cardNumbers.slice(start, start + CARDS_PER_TRANSACTION);
+  }
 }
 
 /**
@@ -66,12 +94,12 @@ export async function syncCards(
   if (cardNumbers.length === 0) return [];
   await refreshCards(context, cardNumbers);
   const renewalOffers = await fetchRenewalOffers(context, cardNumbers);
-  const topUpsByCard = await pMap(
-    cardNumbers,
-    (cardNumber) => evaluateCard(context, cardNumber, renewalOffers),
+  const topUpsByGroup = await pMap(
+    splitIntoGroups(cardNumbers),
+    (group) => evaluateCards(context, group, renewalOffers),
     { concurrency: context.settings.workerConcurrency },
   );
-  return topUpsByCard.flat();
+  return topUpsByGroup.flat();
 }
 
 export const cardSweepTask: WorkerTask = {

@@ -10,6 +10,11 @@ export function matchAny<Value>(values: readonly Value[]): RawBuilder<Value> {
   return sql`ANY(${values})`;
 }
 
+/** A subquery whose value is all rows of `query`, in its order and with its column names. */
+export function toJsonArray<Row>(query: RawBuilder<Row>): RawBuilder<Row[]> {
+  return sql`(SELECT coalesce(json_agg(item), '[]') FROM (${query}) AS item)`;
+}
+
 /** SQL that formats the timestamptz `column` as `Date.prototype.toISOString` does. */
 export function toIsoSql(column: string): string {
   return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

@@ -3,19 +3,16 @@ import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
 import underPressure from '@fastify/under-pressure';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import { errorBodySchema } from '../../domain/schemas/common';
-import { authenticateRequest } from '../auth/authenticate';
+import { createAuthenticator } from '../auth/authenticate';
 import type { ServerContext } from '../context';
 import { SECOND_MS } from '../time';
 import type { Api } from './api';
 import { ApiError, createNotFoundError } from './apiError';
 import { handleError } from './errorHandler';
+import { compileSerializer, compileValidator } from './schemaCompilers';
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
 /** A slow database leaves the event loop idle, so the queue of the pool needs its own bound. */
@@ -23,6 +20,7 @@ const MAX_WAITING_QUERY_COUNT = 500;
 const OVERLOAD_RETRY_AFTER_SECONDS = 2;
 
 function registerRequestHooks(api: Api, context: ServerContext): void {
+  const authenticateRequest = createAuthenticator(context);
   api.decorateRequest('caller');
   api.addHook('onRequest', async (request, reply) => {
     reply.header('x-request-id', request.id);
@@ -32,7 +30,7 @@ function registerRequestHooks(api: Api, context: ServerContext): void {
       throw new ApiError('service_unavailable', OVERLOAD_RETRY_AFTER_SECONDS);
     }
     if (request.is404 || request.routeOptions.config.isPublic) return;
-    request.caller = await authenticateRequest(context, request.headers.authorization);
+    request.caller = await authenticateRequest(request.headers.authorization);
   });
   api.addHook('onResponse', (request, reply, done) => {
     // The route pattern, not the URL: a query can hold a card number or a hand-off code.
@@ -78,8 +76,8 @@ export async function createApi(context: ServerContext): Promise<Api> {
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     frameworkErrors: handleError,
   });
-  api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
+  api.setValidatorCompiler(compileValidator);
+  api.setSerializerCompiler(compileSerializer);
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(() => {
     throw createNotFoundError();

@@ -49,13 +49,12 @@ export async function listNotices(
 }
 
 /** Stops at `MAX_UNREAD_COUNT`, so its cost does not grow with the inbox. */
-export async function countUnreadNotices(db: Database, userId: string): Promise<number> {
-  const { rows } = await sql<{ count: number }>`
+export function selectUnreadCount(userId: string): RawBuilder<number> {
+  return sql`(
     SELECT count(*) FROM (
       SELECT FROM notices WHERE user_id = ${userId} AND NOT is_read LIMIT ${sql.lit(MAX_UNREAD_COUNT)}
     ) AS unread
-  `.execute(db);
-  return rows[0]?.count ?? 0;
+  )`;
 }
 
 export async function setNoticeRead(

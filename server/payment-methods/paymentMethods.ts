@@ -1,3 +1,4 @@
+import { sql, type RawBuilder } from 'kysely';
 import type { PaymentMethod } from '../../domain/schemas/account';
 import { lockUser } from '../account/users';
 import type { Database } from '../db/database';
@@ -7,13 +8,16 @@ import { getReminderDueAt } from './expiryReminders';
 import { enqueueGatewayDeletion } from './gatewayDeletions';
 
 /** Oldest first. */
-export function listPaymentMethods(db: Database, userId: string): Promise<PaymentMethod[]> {
-  return db
-    .selectFrom('paymentMethods')
-    .select(['id', 'brand', 'last4', 'expiryMonth', 'expiryYear', 'isDefault'])
-    .where('userId', '=', userId)
-    .orderBy('sequence')
-    .execute();
+export function selectPaymentMethods(userId: string): RawBuilder<PaymentMethod> {
+  return sql`
+    SELECT id, brand, last4, expiry_month AS "expiryMonth", expiry_year AS "expiryYear",
+      is_default AS "isDefault"
+    FROM payment_methods WHERE user_id = ${userId} ORDER BY sequence
+  `;
+}
+
+export async function listPaymentMethods(db: Database, userId: string): Promise<PaymentMethod[]> {
+  return (await selectPaymentMethods(userId).execute(db)).rows;
 }
 
 /**

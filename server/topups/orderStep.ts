@@ -1,5 +1,5 @@
 import type { FailureReason } from '../../domain/schemas/topUps';
-import { storeSnapshot } from '../cards/cardRows';
+import { storeSnapshots } from '../cards/cardRows';
 import type { ServerContext } from '../context';
 import type { TopUpRow } from '../db/tables/topUps';
 import type { CardSystem, Order } from '../gateways/cardSystem';
@@ -95,7 +95,7 @@ export async function runOrderStep(context: ServerContext, topUp: TopUpRow): Pro
   if (!order) return createRetryResult(topUp, now, { reviewReason: 'order_missing' });
   // Stored before the top-up closes. In the opposite order, a parallel purchase or auto-recharge
   // could see the old balance with nothing pending.
-  if (order.card) await storeSnapshot(db, order.card, now);
+  if (order.card) await storeSnapshots(db, [order.card], now);
 
   const reminderTime = addDuration(getDeliveryStart(topUp), UNCOLLECTED_REMINDER_DELAY_MS);
   if (order.status === 'accepted' && now >= reminderTime) {

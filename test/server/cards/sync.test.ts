@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { storeSnapshot } from '../../../server/cards/cardRows';
+import { storeSnapshots } from '../../../server/cards/cardRows';
 import { createCardHolder } from '../../support/scenarios';
 import { setUpBackend } from '../../support/setUpBackend';
 
@@ -45,6 +45,6 @@ test('an older snapshot does not replace a newer one', async () => {
   const [olderSnapshot] = await harness.context.cardSystem.getCards([card.number]);
   await harness.devConsole.loadAtKiosk(card.number, 700);
   await rider.post('/cards/sync');
-  await storeSnapshot(harness.db, olderSnapshot, new Date());
+  await storeSnapshots(harness.db, [olderSnapshot], new Date());
   expect((await rider.getCard(card.id)).walletBalanceCents).toBe(700);
 });

@@ -44,17 +44,15 @@ async function pairWithTopUps(
   externalCentsById: CentsById,
 ): Promise<Comparison[]> {
   const columns = MOVEMENT_COLUMNS[movement];
-  const topUps = await db
+  const query = db
     .selectFrom('topUps')
     .selectAll()
-    .select(matchStuckTopUps(clock.now()).as('isStuck'))
-    .where((eb) =>
-      eb.or([
-        eb(columns.id, '=', matchAny([...externalCentsById.keys()])),
-        eb(columns.time, '>=', start).and(columns.time, '<', end),
-      ]),
-    )
-    .execute();
+    .select(matchStuckTopUps(clock.now()).as('isStuck'));
+  // Two queries: under OR, PostgreSQL would compare each row of the period with the whole list.
+  const topUps = [
+    ...(await query.where(columns.id, '=', matchAny([...externalCentsById.keys()])).execute()),
+    ...(await query.where(columns.time, '>=', start).where(columns.time, '<', end).execute()),
+  ];
   const topUpsById = new Map(topUps.map((topUp) => [topUp[columns.id], topUp]));
   return [...new Set([...externalCentsById.keys(), ...topUpsById.keys()])].map((id) => {
     const topUp = topUpsById.get(id);

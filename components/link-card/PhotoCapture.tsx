@@ -12,6 +12,7 @@ import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
 import type { CameraReaderProps } from './cameraReaderProps';
 import { CardNumberForm } from './CardNumberForm';
+import { takePicture } from './takePicture';
 import { TypeInsteadLink } from './TypeInsteadLink';
 import { Viewfinder } from './Viewfinder';
 
@@ -24,8 +25,8 @@ export function PhotoCapture({ config, onMountError }: CameraReaderProps): React
   useAnnouncement(photoNumber && t('linkCard.photo.confirmTitle'));
 
   const capture = useAction(async () => {
-    const photo = await cameraRef.current?.takePictureAsync();
-    if (!photo) return;
+    if (!cameraRef.current) return;
+    const photo = await takePicture(cameraRef.current);
     setPhotoNumber(await readCardPhoto(photo));
     setIsCameraReady(false);
   });

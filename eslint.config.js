@@ -35,6 +35,8 @@ module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', '.cache', 'android', 'ios', 'test-results'] },
   expoConfig,
   {
+    // Otherwise the import rules parse every dependency, which takes minutes.
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [

@@ -1,9 +1,6 @@
 import { expect, test } from 'vitest';
-import {
-  acceptsAutomaticCharges,
-  getAutoRechargeTiming,
-  isPassRenewalDue,
-} from '../../domain/automaticCharges';
+import { getAutoRechargeTiming, isPassRenewalDue } from '../../domain/automaticCharges';
+import { isCardUsable } from '../../domain/topUpRules';
 
 const LIMITS = { minTopUpCents: 500, maxTopUpCents: 10_000, maxBalanceCents: 15_000 };
 const NOW = new Date('2027-03-10T12:00:00Z');
@@ -56,5 +53,5 @@ test.each([
 });
 
 test('a lost card accepts no automatic charge', () => {
-  expect(acceptsAutomaticCharges({ status: 'active', lostAt: NOW.toISOString() })).toBe(false);
+  expect(isCardUsable({ status: 'active', lostAt: NOW.toISOString() })).toBe(false);
 });

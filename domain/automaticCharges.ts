@@ -64,10 +64,3 @@ export function isPassRenewalDue(
   if (card.passExpiry === null || hasUpcomingPass(card, openTopUps)) return false;
   return countDaysBetween(today, card.passExpiry) <= PASS_ENDING_DAYS;
 }
-
-export function acceptsAutomaticCharges({
-  status,
-  lostAt,
-}: Pick<Card, 'status' | 'lostAt'>): boolean {
-  return status === 'active' && lostAt === null;
-}

@@ -25,6 +25,10 @@ export function checkCardActive(status: CardStatus): ErrorCode | null {
   return ERROR_BY_CARD_STATUS[status];
 }
 
+export function isCardUsable({ status, lostAt }: Pick<Card, 'status' | 'lostAt'>): boolean {
+  return status === 'active' && lostAt === null;
+}
+
 export function checkWalletAmount(amountCents: number, limits: AmountLimits): ErrorCode | null {
   if (amountCents % CENTS_PER_EURO !== 0) return 'amount_not_whole';
   if (amountCents < limits.minTopUpCents) return 'amount_below_minimum';

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getDeviceServices } from '../services/deviceServices';
 import { overviewResource } from '../stores/overviewStore';
 import { receiveNotice, registerPushToken } from '../stores/pushStore';
+import { onForeground } from '../utils/onForeground';
 import { useIsOffline } from './useIsOffline';
 
 /** Registers this device for the signed-in account's notices. Does nothing without a push service. */
@@ -18,13 +18,10 @@ export function usePushRegistration(): void {
   useEffect(() => {
     if (!push || !userId || isOffline) return;
     // After a failure, notices still arrive by inbox and e-mail, and the next foreground retries.
-    const register = (): void => void registerPushToken(push).catch(() => undefined);
-    register();
+    const registerToken = (): void => void registerPushToken(push).catch(() => undefined);
+    registerToken();
 
     // The rider may have changed the permission in the system settings.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') register();
-    });
-    return () => subscription.remove();
+    return onForeground(registerToken);
   }, [push, userId, isOffline]);
 }

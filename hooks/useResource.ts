@@ -1,10 +1,10 @@
 import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Resource, ResourceState } from '../stores/resource/createResource';
 import { useIsSignedIn } from '../stores/sessionStore';
+import { onForeground } from '../utils/onForeground';
 import { useIsOffline } from './useIsOffline';
 
 /** A screen that gains focus this soon after a layout or a child requested its data reuses it. */
@@ -29,10 +29,7 @@ export function useResource<Data>(resource: Resource<Data>): ResourceResult<Data
       preloadTimesMs.set(resource, 0);
       if (!isPreloaded) void resource.load();
 
-      const subscription = AppState.addEventListener('change', (appState) => {
-        if (appState === 'active') void resource.load();
-      });
-      return () => subscription.remove();
+      return onForeground(resource.load);
     }, [resource, canLoad]),
   );
 

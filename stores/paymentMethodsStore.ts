@@ -23,7 +23,7 @@ const SETUP_CACHE_KEY = 'paymentMethodSetup';
 const SETUP_LIFETIME_MS = 30 * 60_000;
 
 /** Kept on disk while the gateway's page is open, because a browser unloads the app to show it. */
-export interface PendingSetup<Draft> {
+interface PendingSetup<Draft> {
   screenPath: string;
   /** The unsaved values of the form from which the rider left. */
   draft: Draft;

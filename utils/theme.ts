@@ -36,10 +36,10 @@ export const textColors = {
 } as const;
 export type TextColor = keyof typeof textColors;
 
-/** `solid` is a background for white content, and `tint` a background for `text`. */
+/** `solid` is a background for white icons, and `tint` a background for `text`. */
 export const tones = {
   primary: { solid: colors.primary, text: textColors.primary, tint: '#EAF2FC' },
-  accent: { solid: textColors.heading, text: textColors.accent, tint: '#FFF3E3' },
+  accent: { solid: '#DB6F00', text: textColors.accent, tint: '#FFF3E3' },
   success: { solid: '#15803D', text: textColors.success, tint: '#E8F6ED' },
   danger: { solid: '#DC2626', text: textColors.danger, tint: '#FCECEC' },
   warning: { solid: '#B45309', text: textColors.warning, tint: '#FDF3E1' },
@@ -55,6 +55,10 @@ export const gradients = {
   },
   hero: {
     colors: [colors.primaryDark, colors.primary, colors.primary, colors.brandOrange],
+    locations: [0, 0.7, 0.78, 1],
+  },
+  inactiveHero: {
+    colors: ['#3B4554', '#5F6B7C', '#5F6B7C', '#B4BCC8'],
     locations: [0, 0.7, 0.78, 1],
   },
 } as const;

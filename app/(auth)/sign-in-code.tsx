@@ -18,7 +18,7 @@ export default function SignInCodeRoute(): ReactElement {
   return (
     <AuthFrame
       backPath="/sign-in"
-      emblem={<IconCircle icon="shield-checkmark" variant="solid" size={64} />}
+      icon={<IconCircle icon="shield-checkmark" variant="solid" size={64} />}
       title={t('auth.code.title')}
       subtitle={
         <>

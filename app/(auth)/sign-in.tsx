@@ -32,7 +32,7 @@ export default function SignInRoute(): ReactElement {
   return (
     <AuthFrame
       backPath="/welcome"
-      emblem={<Logo size={64} />}
+      icon={<Logo size={64} />}
       title={t('auth.email.title')}
       subtitle={t('auth.email.subtitle')}
     >

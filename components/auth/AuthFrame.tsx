@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 
 interface AuthFrameProps {
   backPath: '/welcome' | '/sign-in';
-  emblem: ReactNode;
+  icon: ReactNode;
   title: string;
   subtitle: ReactNode;
   children: ReactNode;
@@ -20,7 +20,7 @@ interface AuthFrameProps {
 /** The layout of the sign-in forms: a back arrow over a centred column. */
 export function AuthFrame({
   backPath,
-  emblem,
+  icon,
   title,
   subtitle,
   children,
@@ -37,7 +37,7 @@ export function AuthFrame({
       />
       <Entrance style={styles.column}>
         <View style={styles.heading}>
-          {emblem}
+          {icon}
           <Text role="heading" aria-level={1} variant="title" color="heading" align="center">
             {title}
           </Text>

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { canReadHistory } from '../../domain/historyAccess';
 import type { Card } from '../../domain/schemas/cards';
 import { useResource } from '../../hooks/useResource';
 import type { Resource } from '../../stores/resource/createResource';
@@ -22,8 +23,7 @@ interface CardHistoryProps<Entry> {
 /** A list from the card system that only the holder and approved accounts may read. */
 export function CardHistory<Entry>(props: CardHistoryProps<Entry>): ReactElement {
   const { card } = props;
-  const isApproved = card.role === 'holder' || card.role === 'approved';
-  return isApproved ? <HistoryList {...props} /> : <AccessRequest card={card} />;
+  return canReadHistory(card.role) ? <HistoryList {...props} /> : <AccessRequest card={card} />;
 }
 
 function HistoryList<Entry>({

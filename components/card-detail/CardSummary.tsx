@@ -1,20 +1,20 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Card } from '../../domain/schemas/cards';
 import { checkCardActive } from '../../domain/topUpRules';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { formatCalendarDate, formatRelativeDateTime } from '../../utils/dates';
-import { radii, space } from '../../utils/theme';
-import { CardHero } from '../cards/CardHero';
+import { space } from '../../utils/theme';
+import { HeroWithFooter } from '../cards/HeroWithFooter';
 import { Button } from '../ui/Button';
 import { FactRow } from '../ui/FactRow';
-import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
+import { TextLink } from '../ui/TextLink';
 
-/** The hero card over a tray with the remaining facts and the main action. */
+/** The hero card with the remaining facts and the main action. */
 export function CardSummary({ card }: { card: Card }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
@@ -24,46 +24,45 @@ export function CardSummary({ card }: { card: Card }): ReactElement {
   const disabledReason = errorCode ? t(`errors.${errorCode}`) : offlineReason;
 
   return (
-    <View>
-      <View style={styles.hero}>
-        <CardHero card={card} showFullNumber />
-      </View>
-      <Panel style={styles.tray}>
+    <HeroWithFooter card={card} showFullNumber footerPadding={space.lg}>
+      <FactRow
+        label={t('cardDetail.facts.balanceChecked')}
+        value={formatRelativeDateTime(card.lastSyncedAt)}
+      />
+      <FactRow
+        label={t('cardDetail.facts.cardExpiry')}
+        value={formatCalendarDate(card.cardExpiry)}
+        valueColor={card.status === 'expired' ? 'danger' : 'default'}
+      />
+      {queuedPass && (
         <FactRow
-          label={t('cardDetail.facts.balanceChecked')}
-          value={formatRelativeDateTime(card.lastSyncedAt)}
+          label={t('cardDetail.facts.nextPass', { name: queuedPass.passName })}
+          value={`${formatCalendarDate(queuedPass.startDate)} – ${formatCalendarDate(queuedPass.endDate)}`}
         />
-        <FactRow
-          label={t('cardDetail.facts.cardExpiry')}
-          value={formatCalendarDate(card.cardExpiry)}
-          valueColor={card.status === 'expired' ? 'danger' : 'default'}
+      )}
+      <Button
+        icon="add"
+        label={t('cards.topUp')}
+        disabled={disabledReason !== null}
+        onPress={() => router.navigate(`/cards/${card.id}/top-up`)}
+        style={styles.button}
+      />
+      {disabledReason && (
+        <Text variant="bodySmall" color="secondary" align="center">
+          {disabledReason}
+        </Text>
+      )}
+      {card.status !== 'active' && (
+        <TextLink
+          label={t('account.help.contact')}
+          icon="call-outline"
+          onPress={() => router.navigate('/settings/help')}
         />
-        {queuedPass && (
-          <FactRow
-            label={t('cardDetail.facts.nextPass', { name: queuedPass.passName })}
-            value={`${formatCalendarDate(queuedPass.startDate)} – ${formatCalendarDate(queuedPass.endDate)}`}
-          />
-        )}
-        <Button
-          icon="add"
-          label={t('cards.topUp')}
-          disabled={disabledReason !== null}
-          onPress={() => router.navigate(`/cards/${card.id}/top-up`)}
-          style={styles.button}
-        />
-        {disabledReason && (
-          <Text variant="bodySmall" color="secondary" align="center">
-            {disabledReason}
-          </Text>
-        )}
-      </Panel>
-    </View>
+      )}
+    </HeroWithFooter>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { zIndex: 1 },
-  // The tray's top corners lie behind the hero.
-  tray: { marginTop: -2 * radii.lg, paddingTop: 2 * radii.lg + space.md, gap: space.sm },
   button: { marginTop: space.xs },
 });

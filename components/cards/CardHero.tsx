@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Card } from '../../domain/schemas/cards';
+import { isCardUsable } from '../../domain/topUpRules';
 import { useRideContext } from '../../hooks/useRideContext';
 import { getBalanceLevel, type BalanceLevel } from '../../utils/cardReadiness';
 import { radii, space, textColors, type TextColor } from '../../utils/theme';
@@ -33,10 +34,11 @@ export function CardHero({ card, showFullNumber = false, onPress }: CardHeroProp
   const context = useRideContext();
   const isLargeText = useIsLargeText();
   const texts = getHeroTexts(t, card, { context, showFullNumber });
-  const balanceLevel = context ? getBalanceLevel(card, context) : 'sufficient';
+  const isUsable = isCardUsable(card);
+  const balanceLevel = context && isUsable ? getBalanceLevel(card, context) : 'sufficient';
 
   const panel = (
-    <HeroPanel style={styles.panel}>
+    <HeroPanel inactive={!isUsable} style={styles.panel}>
       <View style={[styles.top, isLargeText && styles.stacked]}>
         <View style={styles.shrink}>
           <Text variant="subheading" color="inverse">

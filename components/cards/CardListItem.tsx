@@ -4,31 +4,32 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Card } from '../../domain/schemas/cards';
+import { isCardUsable } from '../../domain/topUpRules';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getCardName } from '../../utils/cardText';
 import { formatMoneyShort } from '../../utils/money';
-import { radii, space } from '../../utils/theme';
+import { space } from '../../utils/theme';
 import { Button } from '../ui/Button';
-import { Panel } from '../ui/Panel';
-import { CardHero } from './CardHero';
+import { HeroWithFooter } from './HeroWithFooter';
 import { PendingSummary } from './PendingSummary';
 
-/** A hero card over a tray with its pending amounts and top-up shortcuts. */
+/** A hero card with its pending amounts and top-up shortcuts. */
 export const CardListItem = memo(function CardListItem({ card }: { card: Card }): ReactElement {
-  const canTopUp = card.status === 'active' && card.lostAt === null;
+  const canTopUp = isCardUsable(card);
 
   return (
-    <View>
-      <View style={styles.hero}>
-        <CardHero card={card} onPress={() => router.navigate(`/cards/${card.id}`)} />
-      </View>
+    <HeroWithFooter
+      card={card}
+      footerPadding={space.sm}
+      onPress={() => router.navigate(`/cards/${card.id}`)}
+    >
       {(canTopUp || card.pendingTopUps.length > 0) && (
-        <Panel style={styles.tray}>
+        <>
           <PendingSummary pendingTopUps={card.pendingTopUps} />
           {canTopUp && <TopUpShortcuts card={card} />}
-        </Panel>
+        </>
       )}
-    </View>
+    </HeroWithFooter>
   );
 });
 
@@ -67,14 +68,6 @@ function TopUpShortcuts({ card }: { card: Card }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { zIndex: 1 },
-  // The tray's top corners lie behind the hero.
-  tray: {
-    marginTop: -2 * radii.lg,
-    padding: space.sm,
-    paddingTop: 2 * radii.lg + space.sm,
-    gap: space.sm,
-  },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -7,21 +7,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, space, textColors } from '../../utils/theme';
 import { Logo } from '../brand/Logo';
 import { Icon } from '../ui/Icon';
-import { RefreshButton } from '../ui/RefreshButton';
+import { IconButton } from '../ui/IconButton';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
+import { useLinkCardAction } from './useLinkCardAction';
 
 const MAX_FONT_SCALE = 1.2;
 
 interface HomeHeaderProps {
   email: string | undefined;
-  refreshing: boolean;
-  onRefresh: () => void;
+  showLinkButton: boolean;
 }
 
-export function HomeHeader({ email, refreshing, onRefresh }: HomeHeaderProps): ReactElement {
+export function HomeHeader({ email, showLinkButton }: HomeHeaderProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const linkAction = useLinkCardAction();
   const [initial] = email?.toUpperCase() ?? '';
 
   return (
@@ -41,7 +42,7 @@ export function HomeHeader({ email, refreshing, onRefresh }: HomeHeaderProps): R
           {t('common.tagline')}
         </Text>
       </View>
-      <RefreshButton refreshing={refreshing} onRefresh={onRefresh} />
+      {showLinkButton && <IconButton {...linkAction} color="inverse" style={styles.linkButton} />}
       <Tappable
         aria-label={t('cards.openAccount')}
         onPress={() => router.navigate('/account')}
@@ -66,13 +67,14 @@ const styles = StyleSheet.create({
     zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
+    gap: space.sm,
     paddingHorizontal: space.lg,
     paddingBottom: space.md,
     backgroundColor: colors.primary,
     boxShadow: shadows.header,
   },
-  brand: { flex: 1, marginLeft: space.sm },
+  brand: { flex: 1, marginLeft: space.xs },
+  linkButton: { backgroundColor: colors.frost },
   avatarRing: { padding: 3, borderRadius: radii.full, backgroundColor: colors.frost },
   avatar: {
     alignItems: 'center',

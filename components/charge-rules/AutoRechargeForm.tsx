@@ -4,12 +4,9 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  acceptsAutomaticCharges,
-  getAutoRechargeTiming,
-  type AutoRechargeTiming,
-} from '../../domain/automaticCharges';
+import { getAutoRechargeTiming, type AutoRechargeTiming } from '../../domain/automaticCharges';
 import type { AutoRechargeRule } from '../../domain/schemas/chargeRules';
+import { isCardUsable } from '../../domain/topUpRules';
 import { saveAutoRecharge } from '../../stores/chargeRulesStore';
 import { getPresetAmountsCents } from '../../utils/amountInput';
 import {
@@ -48,8 +45,8 @@ export function AutoRechargeForm({
     name: ['threshold', 'topUp', 'monthlyLimit', 'paymentMethodId'],
   });
   const amounts = parseAmountFields({ threshold, topUp, monthlyLimit }, config);
-  const forecast: AutoRechargeTiming =
-    amounts.ok && acceptsAutomaticCharges(card)
+  const timing: AutoRechargeTiming =
+    amounts.ok && isCardUsable(card)
       ? getAutoRechargeTiming(
           card,
           card.pendingTopUps,
@@ -80,16 +77,11 @@ export function AutoRechargeForm({
         methods={methods}
         summary={
           amounts.ok
-            ? describeRule(
-                t,
-                amounts.value,
-                getChargedMethodName(methods, paymentMethodId),
-                forecast,
-              )
+            ? describeRule(t, amounts.value, getChargedMethodName(methods, paymentMethodId), timing)
             : t('autoRecharge.wallet.invalidSummary')
         }
         chargeCents={amounts.ok ? amounts.value.topUpCents : undefined}
-        isDue={forecast.kind === 'immediate'}
+        isDue={timing.kind === 'immediate'}
         saveRule={saveRule}
       >
         <Panel style={styles.fields}>
@@ -121,7 +113,7 @@ function describeRule(
   t: TFunction,
   { thresholdCents, topUpCents, monthlyLimitCents }: RuleAmounts,
   method: string,
-  forecast: AutoRechargeTiming,
+  timing: AutoRechargeTiming,
 ): string {
   const values = {
     threshold: formatMoneyShort(thresholdCents),
@@ -135,10 +127,10 @@ function describeRule(
           ...values,
           limit: formatMoneyShort(monthlyLimitCents),
         });
-  if (forecast.kind === 'notDue') return summary;
+  if (timing.kind === 'notDue') return summary;
 
-  const time = forecast.kind === 'afterInterval' ? formatDateTime(forecast.dueAt) : undefined;
-  return `${summary} ${t(`autoRecharge.wallet.forecast.${forecast.kind}`, { ...values, time })}`;
+  const time = timing.kind === 'afterInterval' ? formatDateTime(timing.dueAt) : undefined;
+  return `${summary} ${t(`autoRecharge.wallet.timing.${timing.kind}`, { ...values, time })}`;
 }
 
 const styles = StyleSheet.create({

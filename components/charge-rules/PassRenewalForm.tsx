@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { acceptsAutomaticCharges, isPassRenewalDue } from '../../domain/automaticCharges';
+import { isPassRenewalDue } from '../../domain/automaticCharges';
 import { addCalendarDays } from '../../domain/calendarDate';
 import { PASS_ENDING_DAYS } from '../../domain/limits';
 import type { PassRenewalRule } from '../../domain/schemas/chargeRules';
 import type { PassProduct } from '../../domain/schemas/config';
+import { isCardUsable } from '../../domain/topUpRules';
 import { useResource } from '../../hooks/useResource';
 import { savePassRenewal } from '../../stores/chargeRulesStore';
 import { getPassProductsResource } from '../../stores/passesStore';
@@ -43,7 +44,7 @@ export function PassRenewalForm({
   const product = products.data?.find(({ id }) => id === field.value);
   // The server charges a period once, even if that charge was refunded.
   const isDue =
-    acceptsAutomaticCharges(card) &&
+    isCardUsable(card) &&
     isPassRenewalDue(card, card.pendingTopUps, today) &&
     rule.pauseReason !== 'renewal_cancelled';
 

@@ -67,7 +67,7 @@ export function ConfirmDialog({
         onPress={onConfirm}
       />
       <Button
-        label={cancelLabel ?? t('ui.cancel')}
+        label={cancelLabel ?? t('common.cancel')}
         variant="quiet"
         disabled={busy}
         onPress={onCancel}

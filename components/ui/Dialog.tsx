@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, shadows, sizes, space } from '../../utils/theme';
@@ -21,6 +21,12 @@ export function Dialog({ visible, title, onClose, children }: DialogProps): Reac
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
+
+  function handleScrimPress(): void {
+    // iOS's number pads have no return key, so riders close them by pressing outside the field.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
   return (
     <Modal
       transparent
@@ -33,7 +39,7 @@ export function Dialog({ visible, title, onClose, children }: DialogProps): Reac
       <View
         style={styles.scrim}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={() => onClose()}
+        onResponderRelease={handleScrimPress}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <Entrance
@@ -53,7 +59,7 @@ export function Dialog({ visible, title, onClose, children }: DialogProps): Reac
             >
               {title}
             </Text>
-            <IconButton icon="close" label={t('ui.close')} onPress={onClose} />
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -17,9 +17,9 @@ export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactE
     <EmptyState
       icon="alert-circle-outline"
       tone="danger"
-      title={title ?? t('ui.errorTitle')}
+      title={title ?? t('common.loadFailed')}
       message={message}
-      action={{ label: t('ui.retry'), icon: 'refresh', onPress: onRetry }}
+      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
     />
   );
 }

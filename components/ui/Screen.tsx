@@ -67,14 +67,21 @@ export function Screen({
           trailing={
             <>
               {titleTrailing}
-              {onRefresh && <RefreshButton refreshing={refreshing} onRefresh={onRefresh} />}
+              {onRefresh && (
+                <RefreshButton color="inverse" refreshing={refreshing} onRefresh={onRefresh} />
+              )}
             </>
           }
         />
       )}
       {header}
       {/* Android draws edge to edge and does not resize the window, so both platforms need padding. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, which the content already pads.
+        keyboardVerticalOffset={-bottomInset}
+        style={styles.fill}
+      >
         {scrollable ? (
           <ScrollView
             // A browser scrolls only a focusable region with the keyboard.

@@ -36,7 +36,7 @@ export function SearchField({
           <IconButton
             icon="close-circle"
             color="muted"
-            label={t('ui.clearSearch')}
+            label={t('common.clearSearch')}
             onPress={() => onChangeText('')}
           />
         )

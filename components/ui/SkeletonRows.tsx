@@ -10,7 +10,7 @@ import { Skeleton } from './Skeleton';
 export function SkeletonRows({ rowCount = 3 }: { rowCount?: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Panel variant="list" accessible role="progressbar" aria-label={t('ui.loading')}>
+    <Panel variant="list" accessible role="progressbar" aria-label={t('common.loading')}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={36} height={36} radius={radii.full} />

@@ -24,7 +24,7 @@ export function TitleBar({ title, onBack, trailing }: TitleBarProps): ReactEleme
           <IconButton
             icon="arrow-back"
             color="inverse"
-            label={t('ui.back')}
+            label={t('common.back')}
             onPress={onBack}
             style={styles.back}
           />

@@ -40,7 +40,7 @@ export const autoRecharge = {
       'When the balance falls below {{threshold}}, we’ll charge {{amount}} to {{method}}, at most once every 24 hours.',
     summaryWithLimit:
       'When the balance falls below {{threshold}}, we’ll charge {{amount}} to {{method}}, at most once every 24 hours and up to {{limit}} a month.',
-    forecast: {
+    timing: {
       immediate:
         'It’s already below {{threshold}}, so we’ll charge {{amount}} as soon as you save.',
       afterPendingTopUp: 'Nothing more is charged until what’s pending has reached the card.',

@@ -9,6 +9,9 @@ export const common = {
   done: 'Done',
   loading: 'Loading',
   refresh: 'Refresh',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  loadFailed: 'We couldn’t load this',
   seeAll: 'See all',
   todayAt: 'Today, {{time}}',
   yesterdayAt: 'Yesterday, {{time}}',
@@ -27,6 +30,7 @@ export const common = {
   },
   notFound: {
     title: 'This page doesn’t exist',
+    itemTitle: 'This isn’t in your account',
     hint: 'The link may be incomplete or out of date.',
     action: 'Go to the home screen',
   },

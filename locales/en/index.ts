@@ -14,7 +14,6 @@ import { purchase } from './purchase';
 import { receipts } from './receipts';
 import { statements } from './statements';
 import { topUps } from './topUps';
-import { ui } from './ui';
 
 export const translation = {
   account,
@@ -31,7 +30,6 @@ export const translation = {
   receipts,
   statements,
   topUps,
-  ui,
 };
 
 export const dateLocale = enUS;

@@ -40,7 +40,7 @@ export const autoRecharge = {
       'Cuando el saldo baje de {{threshold}}, cobraremos {{amount}} en {{method}}, como máximo una vez cada 24 horas.',
     summaryWithLimit:
       'Cuando el saldo baje de {{threshold}}, cobraremos {{amount}} en {{method}}, como máximo una vez cada 24 horas y hasta {{limit}} al mes.',
-    forecast: {
+    timing: {
       immediate:
         'Ya está por debajo de {{threshold}}, así que cobraremos {{amount}} en cuanto guardes.',
       afterPendingTopUp: 'No cobraremos nada más hasta que lo pendiente llegue a la tarjeta.',

@@ -9,6 +9,9 @@ export const common = {
   done: 'Hecho',
   loading: 'Cargando',
   refresh: 'Actualizar',
+  cancel: 'Cancelar',
+  clearSearch: 'Borrar la búsqueda',
+  loadFailed: 'No hemos podido cargarlo',
   seeAll: 'Ver todo',
   todayAt: 'Hoy, {{time}}',
   yesterdayAt: 'Ayer, {{time}}',
@@ -27,6 +30,7 @@ export const common = {
   },
   notFound: {
     title: 'Esta página no existe',
+    itemTitle: 'Esto no está en tu cuenta',
     hint: 'Puede que el enlace esté incompleto o haya caducado.',
     action: 'Ir al inicio',
   },

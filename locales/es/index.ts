@@ -15,7 +15,6 @@ import { purchase } from './purchase';
 import { receipts } from './receipts';
 import { statements } from './statements';
 import { topUps } from './topUps';
-import { ui } from './ui';
 
 /** The keys of `Texts`, with any string as each value. */
 type Translated<Texts> = {
@@ -37,7 +36,6 @@ export const translation: Translated<typeof english> = {
   receipts,
   statements,
   topUps,
-  ui,
 };
 
 export const dateLocale = es;

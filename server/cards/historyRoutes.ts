@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { canReadHistory } from '../../domain/historyAccess';
 import { MAX_CARD_TOP_UP_COUNT, MAX_TRIP_COUNT } from '../../domain/limits';
 import { cardTopUpSchema, tripSchema, type Card } from '../../domain/schemas/cards';
 import { idParamsSchema } from '../../domain/schemas/common';
@@ -6,13 +7,12 @@ import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import { ApiError } from '../http/apiError';
 import { getCard } from './cardQueries';
-import { canReadHistory } from './permissions';
 
 /** History passes through from the card system on each request, and is never stored. */
 export function registerHistoryRoutes(api: Api, context: ServerContext): void {
   async function getReadableCard(userId: string, id: string): Promise<Card> {
     const card = await getCard(context, userId, id);
-    if (!canReadHistory(card)) throw new ApiError('approval_required');
+    if (!canReadHistory(card.role)) throw new ApiError('approval_required');
     if (!card.isPhysical) throw new ApiError('card_not_physical');
     return card;
   }

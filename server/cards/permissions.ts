@@ -4,10 +4,6 @@ import { ApiError } from '../http/apiError';
 
 type Link = Pick<CardLinkRow, 'id' | 'role'>;
 
-export function canReadHistory(link: Link): boolean {
-  return link.role === 'holder' || link.role === 'approved';
-}
-
 /** The holder, the payer of a rule that runs or that the loss paused, and whoever reported it. */
 export function canReportLost(
   link: Link,

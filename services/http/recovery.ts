@@ -1,6 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 
+import { onForeground } from '../../utils/onForeground';
 import { publicApiClient } from './publicApiClient';
 import { connectivityStore } from './connectivity';
 
@@ -41,22 +42,21 @@ export function startConnectionRecovery(): () => void {
     if (hasNetwork) probeServer();
   }
 
-  const unsubscribe = connectivityStore.subscribe(({ isOffline }, previousState) => {
+  const unsubscribeFromStore = connectivityStore.subscribe(({ isOffline }, previousState) => {
     if (isOffline === previousState.isOffline) return;
     if (!isOffline) reconnectedAtMs = Date.now();
     if (Date.now() - reconnectedAtMs > STABLE_CONNECTION_MS) probeDelayMs = FIRST_PROBE_DELAY_MS;
     scheduleProbe();
   });
-  const subscriptions = [
-    addNetworkStateListener(applyNetworkState),
-    AppState.addEventListener('change', (appState) => appState === 'active' && probeServer()),
-  ];
+  const networkSubscription = addNetworkStateListener(applyNetworkState);
+  const unsubscribeFromForeground = onForeground(probeServer);
   void getNetworkStateAsync().then(applyNetworkState);
 
   return () => {
     isStopped = true;
     clearTimeout(probeTimer);
-    unsubscribe();
-    subscriptions.forEach((subscription) => subscription.remove());
+    unsubscribeFromStore();
+    unsubscribeFromForeground();
+    networkSubscription.remove();
   };
 }

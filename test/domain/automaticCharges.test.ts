@@ -52,6 +52,6 @@ test.each([
   expect(isPassRenewalDue({ ...CARD, ...card }, topUps, '2027-03-10')).toBe(expected);
 });
 
-test('a lost card accepts no automatic charge', () => {
+test('a lost card is not usable', () => {
   expect(isCardUsable({ status: 'active', lostAt: NOW.toISOString() })).toBe(false);
 });

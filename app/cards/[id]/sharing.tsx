@@ -7,6 +7,7 @@ import { CardScreen } from '../../../components/card-detail/CardScreen';
 import { CardLinkList } from '../../../components/card-sharing/CardLinkList';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Panel } from '../../../components/ui/Panel';
+import { canReadHistory } from '../../../domain/historyAccess';
 
 export default function SharingRoute(): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ export default function SharingRoute(): ReactElement {
       {(card) => (
         <>
           <CardHeading card={card} />
-          {card.role === 'holder' || card.role === 'approved' ? (
+          {canReadHistory(card.role) ? (
             <Panel variant="list">
               <ListRow
                 icon="shield-checkmark-outline"

@@ -34,7 +34,7 @@ export default function ReceiptRoute(): ReactElement {
     data !== undefined && TRANSIENT_STATUSES.includes(getTopUpStatus(data)),
   );
 
-  if (hasErrorCode(resource.error, 'not_found', 'invalid_request')) {
+  if (hasErrorCode(resource.error, 'not_found')) {
     return (
       <Screen title={t('receipts.detail.title')} onBack={goBackOrHome}>
         <EmptyState

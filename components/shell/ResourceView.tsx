@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useOfflineReason } from '../../hooks/useOfflineReason';
 import type { ResourceResult } from '../../hooks/useResource';
-import { getErrorMessage } from '../../utils/apiError';
+import { getErrorMessage, hasErrorCode } from '../../utils/apiError';
 import { Banner } from '../ui/Banner';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { SkeletonRows } from '../ui/SkeletonRows';
+import { NotFoundState } from './NotFoundState';
 
 interface ResourceViewProps<Data> {
   resource: ResourceResult<Data>;
@@ -40,6 +41,9 @@ export function ResourceView<Data>({
         {children(data)}
       </>
     );
+  }
+  if (errorMessage && hasErrorCode(error, 'not_found')) {
+    return <NotFoundState title={t('common.notFound.itemTitle')} />;
   }
   if (errorMessage) return <ErrorState message={errorMessage} onRetry={reload} />;
   if (offlineReason && !isLoading) {

@@ -1,4 +1,5 @@
 import type { TopUp, TopUpQuery } from '../../domain/schemas/topUps';
+import { ApiError, hasErrorCode } from '../../utils/apiError';
 import { apiClient } from '../http/apiClient';
 
 export async function fetchTopUps(query: TopUpQuery): Promise<TopUp[]> {
@@ -6,8 +7,12 @@ export async function fetchTopUps(query: TopUpQuery): Promise<TopUp[]> {
 }
 
 export async function fetchTopUp(topUpId: string): Promise<TopUp> {
-  // `topUpId` may come from a deep link.
-  return (await apiClient.get<TopUp>(`/topups/${encodeURIComponent(topUpId)}`)).data;
+  // `topUpId` may come from a deep link, and the server refuses a malformed one as invalid.
+  try {
+    return (await apiClient.get<TopUp>(`/topups/${encodeURIComponent(topUpId)}`)).data;
+  } catch (error) {
+    throw hasErrorCode(error, 'invalid_request') ? new ApiError('not_found') : error;
+  }
 }
 
 /** The gateway or the card system decides, so the returned top-up may still be open. */

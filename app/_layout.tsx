@@ -5,6 +5,7 @@ import { AppColumn } from '../components/shell/AppColumn';
 import { RouteGuard } from '../components/shell/RouteGuard';
 import { ToastHost } from '../components/shell/ToastHost';
 import { useAppStartup } from '../hooks/useAppStartup';
+import { useOfflineAnnouncement } from '../hooks/useOfflineAnnouncement';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 
 export { CrashScreen as ErrorBoundary } from '../components/shell/CrashScreen';
@@ -12,6 +13,7 @@ export { CrashScreen as ErrorBoundary } from '../components/shell/CrashScreen';
 export default function RootLayout(): ReactElement | null {
   const isRestored = useAppStartup();
   usePushRegistration();
+  useOfflineAnnouncement();
   if (!isRestored) return null;
 
   return (

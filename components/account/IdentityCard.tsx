@@ -7,22 +7,24 @@ import { formatDate } from '../../utils/dates';
 import { colors, radii } from '../../utils/theme';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 const AVATAR_SIZE = 56;
 
 export function IdentityCard({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [localPart] = user.email.split('@');
   const [initial] = user.email.toUpperCase();
 
   return (
-    <Panel accessible style={styles.panel}>
+    <Panel accessible style={!isLargeText && styles.row}>
       <View aria-hidden style={styles.avatar}>
         <Text variant="title" color="inverse" maxFontSizeMultiplier={1}>
           {initial}
         </Text>
       </View>
-      <View style={styles.texts}>
+      <View style={!isLargeText && styles.texts}>
         <Text aria-hidden variant="heading" color="heading" numberOfLines={1}>
           {localPart}
         </Text>
@@ -38,7 +40,7 @@ export function IdentityCard({ user }: { user: User }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   avatar: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -45,9 +45,7 @@ export function CardLinkPanel({ cardId, link }: { cardId: string; link: CardLink
   return (
     <Panel role="group" aria-label={email} style={styles.panel}>
       <View>
-        <Text variant="label" weight="semibold">
-          {email}
-        </Text>
+        <Text variant="labelSmall">{email}</Text>
         <Text variant="caption" color="secondary">
           {t('cardDetail.sharing.linkedOn', { date: formatDate(link.linkedAt) })}
         </Text>

@@ -10,6 +10,7 @@ import { describeTopUp, getTopUpCardName, getTopUpTitle } from '../../utils/topU
 import { RowLayout } from '../ui/RowLayout';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { STATUS_APPEARANCES } from './statusAppearances';
 import { TopUpAmount } from './TopUpAmount';
 
@@ -21,6 +22,7 @@ interface TopUpRowProps {
 /** A compact row that opens the top-up's receipt. */
 export function TopUpRow({ topUp, showCard = false }: TopUpRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const status = getTopUpStatus(topUp);
   const { icon, tone } = STATUS_APPEARANCES[status];
   const date = formatRelativeDateTime(topUp.createdAt);
@@ -37,7 +39,12 @@ export function TopUpRow({ topUp, showCard = false }: TopUpRowProps): ReactEleme
         detail={
           <>
             <TopUpAmount topUp={topUp} variant="labelSmall" />
-            <Text variant="caption" weight="medium" style={{ color: tones[tone].text }}>
+            <Text
+              variant="caption"
+              weight="medium"
+              align={isLargeText ? 'left' : 'right'}
+              style={{ color: tones[tone].text }}
+            >
               {t(`topUps.status.${status}`)}
             </Text>
           </>

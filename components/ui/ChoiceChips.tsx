@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../utils/theme';
 import type { ChoiceProps } from './choice';
 import { ChoiceItem } from './ChoiceItem';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ChoiceChipsProps<Value> extends ChoiceProps<Value> {
   /** Keeps the chips on one horizontally scrolling line, inset by the page gutter. */
@@ -20,8 +21,9 @@ export function ChoiceChips<Value extends string | number>({
   scrollable = false,
   maxColumnCount = 4,
 }: ChoiceChipsProps<Value>): ReactElement {
+  const columnCount = useIsLargeText() ? Math.min(maxColumnCount, 2) : maxColumnCount;
   // With the gaps, one more chip of this width does not fit in a row.
-  const minWidth = `${100 / (maxColumnCount + 1)}%` as const;
+  const minWidth = `${100 / (columnCount + 1)}%` as const;
   const group = (
     <View
       role="radiogroup"

@@ -24,7 +24,7 @@ export function FactRow({
       <Text variant="bodySmall" color="secondary" style={styles.text}>
         {label}
       </Text>
-      <Text variant="labelSmall" color={valueColor} style={styles.text}>
+      <Text variant="labelSmall" color={valueColor} style={[styles.text, styles.value]}>
         {value}
       </Text>
     </View>
@@ -39,4 +39,5 @@ const styles = StyleSheet.create({
     columnGap: space.lg,
   },
   text: { flexShrink: 1 },
+  value: { fontVariant: ['tabular-nums'] },
 });

@@ -42,7 +42,7 @@ export const cardDetail = {
   rename: {
     action: 'Rename',
     title: 'Rename card',
-    label: 'Card name',
+    label: 'Alias',
     hint: 'Only you see it. Leave it empty to use the card’s number.',
     saved: 'Card renamed',
   },

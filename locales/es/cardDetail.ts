@@ -42,7 +42,7 @@ export const cardDetail = {
   rename: {
     action: 'Cambiar el nombre',
     title: 'Cambiar el nombre',
-    label: 'Nombre de la tarjeta',
+    label: 'Alias',
     hint: 'Solo lo ves tú. Déjalo vacío para usar el número de la tarjeta.',
     saved: 'Nombre cambiado',
   },

@@ -22,7 +22,7 @@ export const cards = {
   passEnded: '{{name}} terminó el {{date}}',
   pending: '{{value}} pendiente',
   pendingNote: 'se aplica al usar el bus, en 1 h aprox.',
-  pendingNfcNote: 'acerca la tarjeta al teléfono para terminar',
+  pendingNfcNote: 'acerca la tarjeta al móvil para terminar',
   link: 'Vincular una tarjeta',
   openAccount: 'Abrir tu cuenta',
   topUp: 'Recargar',

@@ -67,10 +67,10 @@ export const errors = {
     'Otra cuenta ya se encarga de esto en la tarjeta. Solo quien es titular puede sustituirla.',
   pass_required: 'Esta tarjeta no tiene ningún abono que renovar.',
 
-  phone_not_approved: 'El operador no ha homologado este teléfono para NFC.',
+  phone_not_approved: 'El operador no ha homologado este móvil para NFC.',
   top_up_not_loadable: 'Esta recarga no está pendiente de cargar.',
-  nfc_step_out_of_order: 'Se ha interrumpido la lectura. Vuelve a acercar la tarjeta al teléfono.',
-  nfc_session_expired: 'La lectura ha tardado demasiado. Vuelve a acercar la tarjeta al teléfono.',
+  nfc_step_out_of_order: 'Se ha interrumpido la lectura. Vuelve a acercar la tarjeta al móvil.',
+  nfc_session_expired: 'La lectura ha tardado demasiado. Vuelve a acercar la tarjeta al móvil.',
 
   period_invalid: 'La fecha de inicio no puede ser posterior a la de fin.',
 };

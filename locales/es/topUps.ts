@@ -10,7 +10,7 @@ export const topUps = {
     sending: 'Pagada',
     awaitingTap: 'Pagada, sin cargar',
     verifying: 'En comprobación',
-    awaitingBus: 'Pendiente de carga',
+    awaitingBus: 'Por cargar',
     cancelling: 'Cancelando',
     applied: 'Aplicada',
     cancelled: 'Cancelada',
@@ -74,7 +74,7 @@ export const topUps = {
   },
   cancel: {
     action: 'Cancelar la recarga',
-    refundAction: 'Cancelar y recuperar el dinero',
+    refundAction: 'Cancelar con reembolso',
     title: '¿Cancelar esta recarga?',
     message: 'No te cobraremos nada y no se enviará nada a la tarjeta.',
     refundMessage:

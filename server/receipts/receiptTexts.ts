@@ -88,7 +88,7 @@ const es: ReceiptTexts = {
     pending_payment: ['Pago pendiente', 'El pago aún no se ha confirmado.'],
     paid: ['Pagada', 'Esta recarga está pagada y aún no se ha confirmado en la tarjeta.'],
     pending_card: [
-      'Pendiente de carga',
+      'Por cargar',
       'Esta recarga se carga al usar la tarjeta en un autobús, desde una hora después de la compra, aproximadamente.',
     ],
     applied: ['Aplicada', 'Esta recarga ya está en la tarjeta.'],

@@ -65,7 +65,7 @@ test('renaming keeps a name that is too long until it is corrected', async ({ pa
   await page.getByRole('button', { name: /^Old name/ }).click();
   await page.getByRole('button', { name: 'Rename' }).click();
 
-  const nameField = page.getByRole('textbox', { name: 'Card name' });
+  const nameField = page.getByRole('textbox', { name: 'Alias' });
   await nameField.fill('x'.repeat(41));
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('dialog').getByRole('alert')).toHaveText(

@@ -75,6 +75,8 @@ test('a card is linked from a photo once the rider confirms the number', async (
   const { number } = await harness.devConsole.issueCard({ number: UPRIGHT_PHOTO_NUMBER });
   await showToCamera(path.join(PHOTO_DIRECTORY, 'upright.jpg'));
   await chooseLinkMethod(page, 'Take a photo');
+  // The first frames of a camera are blank, and a rider aims before pressing the button.
+  await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 0.5);
   await getButton(page, 'Take photo').click();
 
   await expect(page.getByRole('textbox', { name: 'Card number' })).toHaveValue(

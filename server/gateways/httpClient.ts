@@ -74,7 +74,10 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     async sendRequest({ method, path, query, headers, body }) {
       const createError = (reason: string, errorOptions?: ErrorOptions): GatewayError =>
         new GatewayError(service, `${method} ${path} ${reason}`, errorOptions);
-      const signal = AbortSignal.timeout(timeoutMs);
+      // `AbortSignal.timeout` cannot be cleared, so it would also fire for each finished call.
+      const abortController = new AbortController();
+      const { signal } = abortController;
+      const timer = setTimeout(() => abortController.abort(), timeoutMs);
       try {
         const response = await pool.request({
           method,
@@ -87,6 +90,8 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
         return createReply(response.statusCode, await response.body.text(), createError);
       } catch (cause) {
         throw createError(signal.aborted ? `timed out after ${timeoutMs} ms` : 'failed', { cause });
+      } finally {
+        clearTimeout(timer);
       }
     },
     close: () => pool.close(),

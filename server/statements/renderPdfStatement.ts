@@ -112,10 +112,11 @@ export async function* renderPdfStatement(statement: Statement): AsyncGenerator<
   }
 
   for await (const entry of statement.entries) {
+    // A whole page would delay other requests by several milliseconds.
+    await yieldToEventLoop();
     if (y > MAX_ROW_TOP) {
       startPage();
       yield takeOutput(document);
-      await yieldToEventLoop();
     }
     if (pageRowCount === 0) y = drawColumnHeadings(document, statement, y);
     y = drawTableRow(document, COLUMNS, toTableCells(entry, statement), y, { size: ROW_TEXT_SIZE });

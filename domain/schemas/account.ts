@@ -4,7 +4,7 @@ import { createTextSchema, idSchema, instantSchema, returnUrlSchema } from './co
 import { operatorConfigSchema } from './config';
 import { topUpSchema } from './topUps';
 
-export const languageSchema = z.enum(LANGUAGES);
+const languageSchema = z.enum(LANGUAGES);
 
 /** `GET /me`, and the reply of each route that changes it. `GET /me/export` is a JSON file. */
 export const userSchema = z.object({

@@ -124,7 +124,6 @@ export const cardTopUpSchema = z.object({
 export type Card = z.infer<typeof cardSchema>;
 export type CardFacts = z.infer<typeof cardFactsSchema>;
 export type CardStatus = Card['status'];
-export type ProfileCode = Card['profileCode'];
 export type LinkMethod = Card['linkMethod'];
 export type LinkRole = Card['role'];
 export type PendingTopUp = z.infer<typeof pendingTopUpSchema>;

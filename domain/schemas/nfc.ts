@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema } from './common';
 
-export const apduListSchema = z.array(z.string().regex(/^([0-9a-fA-F]{2}){0,1024}$/)).max(32);
+const apduListSchema = z.array(z.string().regex(/^([0-9a-fA-F]{2}){0,1024}$/)).max(32);
 
 export const nfcOutcomeSchema = z.enum([
   'read',

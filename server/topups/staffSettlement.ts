@@ -23,7 +23,7 @@ export interface Settlement {
 }
 
 /** The resolution contradicts the top-up's state, the card system or the gateway. */
-export class SettlementError extends Error {}
+class SettlementError extends Error {}
 
 function isAwaitingLoad(topUp: TopUpRow): boolean {
   return topUp.state === 'paid' || topUp.state === 'pending_card';

@@ -12,7 +12,7 @@ import type { ReceiptIssuer } from '../../serverSettings';
 type NullableJson<Value> = ColumnType<Value | null, string | null | undefined, string | null>;
 
 /** Why a top-up is listed for staff. */
-export type ReviewReason =
+type ReviewReason =
   | 'payment_status_unrecognized'
   | 'capture_mismatch'
   | 'refund_failed'

@@ -42,6 +42,7 @@ export function groupCardDigits(number: string): string {
   return number.replace(/(.{4})(?=.)/g, '$1 ');
 }
 
+/** The no-break space keeps the mask and the digits on one line. */
 export function maskCardNumber(number: string): string {
-  return `•••• ${number.slice(-4)}`;
+  return `••••\u00A0${number.slice(-4)}`;
 }

@@ -33,20 +33,20 @@ export const usePurchaseStore = create<PurchaseState>(() => ({
   refusal: null,
 }));
 
-let restoration: Promise<void> | null = null;
+let restorePromise: Promise<void> | null = null;
 let currentAttempt: Promise<void> | null = null;
 
 onSignOut(() => {
-  restoration = null;
+  restorePromise = null;
   usePurchaseStore.setState(usePurchaseStore.getInitialState());
 });
 
 /** Reads the purchase that an earlier run of the app left unanswered. Reads the disk only once. */
 export function restorePurchase(): Promise<void> {
-  restoration ??= readAccountCache<TopUpRequest>(CACHE_KEY)
+  restorePromise ??= readAccountCache<TopUpRequest>(CACHE_KEY)
     .catch(() => null)
     .then((request) => usePurchaseStore.setState({ request }));
-  return restoration;
+  return restorePromise;
 }
 
 /** Saves `request`, then sends it. Does nothing while another purchase awaits its answer. */

@@ -8,13 +8,21 @@ import {
   getRemainingCapacityCents,
   type AmountLimits,
 } from '../domain/topUpRules';
-import { i18n } from '../locales/i18n';
+import { getLanguage, i18n } from '../locales/i18n';
 import { formatMoneyShort } from './money';
 
 const PRESET_AMOUNTS_CENTS = [500, 1000, 2000, 5000];
 
 export function getPresetAmountsCents(limits: AmountLimits): number[] {
   return PRESET_AMOUNTS_CENTS.filter((cents) => checkWalletAmount(cents, limits) === null);
+}
+
+/** The text of an amount field, which `parseAmountCents` reads back: "10", or "2,50" in Spanish. */
+export function formatAmountInput(cents: number): string {
+  return (cents / CENTS_PER_EURO).toLocaleString(getLanguage(), {
+    useGrouping: false,
+    minimumFractionDigits: cents % CENTS_PER_EURO === 0 ? 0 : 2,
+  });
 }
 
 /** Parses `text` and checks it against the wallet rules for `card`. */

@@ -2,7 +2,7 @@ import type { ErrorCode } from '../domain/errors';
 import { parseAmountCents } from '../domain/input';
 import type { AutoRechargeRule } from '../domain/schemas/chargeRules';
 import { checkAutoRecharge, type AmountLimits } from '../domain/topUpRules';
-import { formatAmountInput } from './amountFieldText';
+import { formatAmountInput } from './amountInput';
 
 export type RuleAmounts = Pick<
   AutoRechargeRule,

@@ -10,3 +10,8 @@ export function getCardName({ alias, number }: Pick<Card, 'alias' | 'number'>): 
 export function spellDigits(digits: string): string {
   return [...digits].join(' ');
 }
+
+/** What a screen reader says in place of the masked number. */
+export function spellLastDigits(cardNumber: string): string {
+  return i18n.t('cards.spokenLastDigits', { digits: spellDigits(cardNumber.slice(-4)) });
+}

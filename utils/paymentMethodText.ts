@@ -1,7 +1,8 @@
+import { maskCardNumber } from '../domain/cardNumber';
 import type { PaymentMethod } from '../domain/schemas/account';
 
 export function getPaymentMethodName({ brand, last4 }: PaymentMethod): string {
-  return `${brand} •••• ${last4}`;
+  return `${brand} ${maskCardNumber(last4)}`;
 }
 
 /** As printed on a bank card: "03/29". */

@@ -10,7 +10,7 @@ export const colors = {
   inset: '#F4F4F5',
   hairline: '#E4E4E7',
   outline: '#94949E',
-  frost: 'rgba(255, 255, 255, 0.2)',
+  translucentWhite: 'rgba(255, 255, 255, 0.2)',
   scrim: 'rgba(0, 0, 0, 0.5)',
 } as const;
 

@@ -2,8 +2,7 @@ import type { Card } from '../domain/schemas/cards';
 import type { PassProduct } from '../domain/schemas/config';
 import type { TopUp, TopUpRequest } from '../domain/schemas/topUps';
 import { checkWalletTopUp, type AmountLimits } from '../domain/topUpRules';
-import { formatAmountInput } from './amountFieldText';
-import { getPresetAmountsCents } from './amountInput';
+import { formatAmountInput, getPresetAmountsCents } from './amountInput';
 import { getTopUpTitle } from './topUpText';
 
 export const TOP_UP_STEPS = ['item', 'channel', 'review'] as const;
@@ -59,6 +58,6 @@ export function createTopUpDraft(
 }
 
 function getSuggestedAmountCents(card: Card, limits: AmountLimits): number {
-  const usualCents = card.lastTopUpCents ?? SUGGESTED_AMOUNT_CENTS;
-  return checkWalletTopUp(card, usualCents, limits) ? limits.minTopUpCents : usualCents;
+  const preferredCents = card.lastTopUpCents ?? SUGGESTED_AMOUNT_CENTS;
+  return checkWalletTopUp(card, preferredCents, limits) ? limits.minTopUpCents : preferredCents;
 }

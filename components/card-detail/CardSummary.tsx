@@ -9,10 +9,10 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { formatCalendarDate, formatRelativeDateTime } from '../../utils/dates';
 import { space } from '../../utils/theme';
 import { HeroWithFooter } from '../cards/HeroWithFooter';
+import { OperatorHelpLink } from '../cards/OperatorHelpLink';
 import { Button } from '../ui/Button';
 import { FactRow } from '../ui/FactRow';
 import { Text } from '../ui/Text';
-import { TextLink } from '../ui/TextLink';
 
 /** The hero card with the remaining facts and the main action. */
 export function CardSummary({ card }: { card: Card }): ReactElement {
@@ -52,13 +52,7 @@ export function CardSummary({ card }: { card: Card }): ReactElement {
           {disabledReason}
         </Text>
       )}
-      {card.status !== 'active' && (
-        <TextLink
-          label={t('account.help.contact')}
-          icon="call-outline"
-          onPress={() => router.navigate('/settings/help')}
-        />
-      )}
+      {card.status !== 'active' && <OperatorHelpLink />}
     </HeroWithFooter>
   );
 }

@@ -5,7 +5,7 @@ import { parseAmountCents } from '../../domain/input';
 import { useAction } from '../../hooks/useAction';
 import { saveLowBalanceAlert } from '../../stores/cardDetailStore';
 import { pushToast } from '../../stores/toastStore';
-import { formatAmountInput } from '../../utils/amountFieldText';
+import { formatAmountInput } from '../../utils/amountInput';
 import { ApiError } from '../../utils/apiError';
 import { formatMoneyShort } from '../../utils/money';
 import { Button } from '../ui/Button';

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { useAction } from '../../hooks/useAction';
 import { renameCard } from '../../stores/cardDetailStore';
@@ -12,6 +13,7 @@ import type { CardDialogProps } from './cardDialogProps';
 
 export function RenameDialog({ card, onClose }: CardDialogProps): ReactElement {
   const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
   const [alias, setAlias] = useState(card.alias ?? '');
   const save = useAction(async () => {
     await renameCard(card.id, alias);
@@ -20,9 +22,14 @@ export function RenameDialog({ card, onClose }: CardDialogProps): ReactElement {
   });
 
   return (
-    <Dialog visible title={t('cardDetail.rename.title')} onClose={() => !save.isBusy && onClose()}>
+    <Dialog
+      visible
+      initialFocusRef={inputRef}
+      title={t('cardDetail.rename.title')}
+      onClose={() => !save.isBusy && onClose()}
+    >
       <TextField
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
         label={t('cardDetail.rename.label')}
         hint={t('cardDetail.rename.hint')}

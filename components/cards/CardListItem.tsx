@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
+import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { Card } from '../../domain/schemas/cards';
 import { isCardUsable } from '../../domain/topUpRules';
@@ -10,10 +10,11 @@ import { getCardName } from '../../utils/cardText';
 import { formatMoneyShort } from '../../utils/money';
 import { space } from '../../utils/theme';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { HeroWithFooter } from './HeroWithFooter';
 import { PendingSummary } from './PendingSummary';
 
-/** A hero card with its pending amounts and top-up shortcuts. */
+/** A hero card with its pending amounts and top-up shortcuts. An unchanged reload skips it. */
 export const CardListItem = memo(function CardListItem({ card }: { card: Card }): ReactElement {
   const canTopUp = isCardUsable(card);
 
@@ -31,7 +32,7 @@ export const CardListItem = memo(function CardListItem({ card }: { card: Card })
       )}
     </HeroWithFooter>
   );
-});
+}, isEqual);
 
 function TopUpShortcuts({ card }: { card: Card }): ReactElement {
   const { t } = useTranslation();
@@ -42,11 +43,10 @@ function TopUpShortcuts({ card }: { card: Card }): ReactElement {
     variant: 'tint',
     size: 'small',
     disabled: isOffline,
-    style: styles.button,
   } as const;
 
   return (
-    <View style={styles.shortcuts}>
+    <ButtonRow>
       <Button
         {...buttonProps}
         icon="add"
@@ -63,11 +63,6 @@ function TopUpShortcuts({ card }: { card: Card }): ReactElement {
           onPress={() => router.navigate(`/cards/${card.id}/top-up?repeat=1`)}
         />
       )}
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
-});

@@ -74,8 +74,8 @@ const styles = StyleSheet.create({
     boxShadow: shadows.header,
   },
   brand: { flex: 1, marginLeft: space.xs },
-  linkButton: { backgroundColor: colors.frost },
-  avatarRing: { padding: 3, borderRadius: radii.full, backgroundColor: colors.frost },
+  linkButton: { backgroundColor: colors.translucentWhite },
+  avatarRing: { padding: 3, borderRadius: radii.full, backgroundColor: colors.translucentWhite },
   avatar: {
     alignItems: 'center',
     justifyContent: 'center',

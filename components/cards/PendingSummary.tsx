@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PendingTopUp } from '../../domain/schemas/cards';
 import { formatSignedMoney } from '../../utils/money';
+import { sumWalletCents } from '../../utils/pendingTopUps';
 import { space } from '../../utils/theme';
 import { IconCircle } from '../ui/IconCircle';
 import { Text } from '../ui/Text';
@@ -36,9 +37,7 @@ function PendingGroup({
   const { t } = useTranslation();
   if (topUps.length === 0) return null;
 
-  const walletCents = topUps
-    .filter(({ kind }) => kind === 'wallet')
-    .reduce((sum, { amountCents }) => sum + amountCents, 0);
+  const walletCents = sumWalletCents(topUps);
   const passNames = topUps
     .filter(({ kind }) => kind === 'pass')
     .map(({ passName }) => passName ?? t('cards.pass'));

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { groupCardDigits, maskCardNumber } from '../../domain/cardNumber';
 import type { Card } from '../../domain/schemas/cards';
 import { countRides, hasValidPass, type RideContext } from '../../utils/cardReadiness';
-import { getCardName, spellDigits } from '../../utils/cardText';
+import { getCardName, spellDigits, spellLastDigits } from '../../utils/cardText';
 import { formatCalendarDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 
@@ -39,7 +39,7 @@ export function getHeroTexts(
     profile,
     showFullNumber
       ? t('cards.spokenNumber', { digits: spellDigits(card.number) })
-      : t('cards.spokenLastDigits', { digits: spellDigits(card.number.slice(-4)) }),
+      : spellLastDigits(card.number),
   ];
   const spokenSummary = spokenParts.filter(Boolean).join('. ');
   return { name, number, profile, balance, rides, pass, spokenSummary };

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { PaymentMethod } from '../../domain/schemas/account';
 import { usePaymentMethodSetup } from '../../hooks/usePaymentMethodSetup';
 import { AddPaymentMethodButton } from '../payment-methods/AddPaymentMethodButton';
-import { PaymentMethodOption } from '../purchase/PaymentMethodOption';
+import { PaymentMethodOption } from '../payment-methods/PaymentMethodOption';
 import { Panel } from '../ui/Panel';
 import { SectionHeading } from '../ui/SectionHeading';
 import type { RuleFields } from './ruleFormProps';

@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { parseAmountCents } from '../../domain/input';
 import type { AmountLimits } from '../../domain/topUpRules';
-import { formatAmountInput } from '../../utils/amountFieldText';
-import { getAmountErrorMessage } from '../../utils/amountInput';
+import { formatAmountInput, getAmountErrorMessage } from '../../utils/amountInput';
 import { parseAmountFields, type AmountFields } from '../../utils/autoRechargeForm';
 import { formatMoneyShort } from '../../utils/money';
 import { space } from '../../utils/theme';

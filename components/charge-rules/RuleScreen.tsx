@@ -10,7 +10,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { pushToast } from '../../stores/toastStore';
 import { goBackOrHome } from '../../utils/goBackOrHome';
 import { formatMoneyShort } from '../../utils/money';
-import { CardHeading } from '../card-detail/CardHeading';
+import { CardRow } from '../cards/CardRow';
 import { OfflineBanner } from '../shell/OfflineBanner';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -109,7 +109,7 @@ export function RuleScreen({
   return (
     <Screen title={t(`autoRecharge.${ruleKind}.title`)} onBack={goBackOrHome} footer={footer}>
       <OfflineBanner />
-      <CardHeading card={card} />
+      <CardRow card={card} />
       <PauseBanner ruleKind={ruleKind} reason={rule.pauseReason} />
       {rule.isEnabledByOtherAccount && (
         <Banner

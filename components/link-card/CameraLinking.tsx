@@ -2,9 +2,9 @@ import { useCameraPermissions } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import type { OperatorConfig } from '../../domain/schemas/config';
+import { onForeground } from '../../utils/onForeground';
 import { Banner } from '../ui/Banner';
 import { SkeletonRows } from '../ui/SkeletonRows';
 import { CardNumberForm } from './CardNumberForm';
@@ -24,13 +24,8 @@ export function CameraLinking({ method, config }: CameraLinkingProps): ReactElem
   const [permission, requestPermission, reloadPermission] = useCameraPermissions({ request: true });
   const [hasMountError, setHasMountError] = useState(false);
 
-  useEffect(() => {
-    // The rider may have granted the permission in the system settings.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void reloadPermission();
-    });
-    return () => subscription.remove();
-  }, [reloadPermission]);
+  // The rider may have granted the permission in the system settings.
+  useEffect(() => onForeground(reloadPermission), [reloadPermission]);
 
   if (!permission) return <SkeletonRows />;
   if (permission.granted && !hasMountError) {

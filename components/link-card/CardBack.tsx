@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   },
   top: { flexDirection: 'row', gap: space.xxl },
   smallPrint: { flex: 1, gap: 6 },
-  line: { height: 6, borderRadius: radii.full, backgroundColor: colors.frost },
+  line: { height: 6, borderRadius: radii.full, backgroundColor: colors.translucentWhite },
   shortLine: { width: '60%' },
   number: {
     alignSelf: 'flex-start',

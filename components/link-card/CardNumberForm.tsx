@@ -13,6 +13,7 @@ import { textStyles } from '../../utils/theme';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
 import { TextField } from '../ui/TextField';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 interface CardNumberFormProps {
   format: CardNumberFormat;
@@ -38,6 +39,7 @@ export function CardNumberForm({
 }: CardNumberFormProps): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const openPreview = useOpenLinkPreview('push');
   const [text, setText] = useState(photoNumber ?? '');
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -72,7 +74,9 @@ export function CardNumberForm({
         label={t('linkCard.number.label')}
         hint={t('linkCard.number.hint', { length })}
         error={getFieldError()}
-        icon="card-outline"
+        // With large text, the whole number fits only without the icon.
+        icon={isLargeText ? undefined : 'card-outline'}
+        maxFontSizeMultiplier={1.4}
         value={formatWithMask({ text, mask: createGroupingMask }).masked}
         placeholder={groupCardDigits('0'.repeat(length))}
         onChangeText={handleChangeText}

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { groupCardDigits } from '../../domain/cardNumber';
 import type { CardFacts } from '../../domain/schemas/cards';
-import { spellDigits } from '../../utils/cardText';
 import { formatCalendarDate } from '../../utils/dates';
 import { space } from '../../utils/theme';
+import { CardNumber } from '../cards/CardNumber';
 import { CardStatusPill } from '../cards/CardStatusPill';
 import { HeroPanel } from '../ui/HeroPanel';
 import { Text } from '../ui/Text';
@@ -15,7 +14,7 @@ import { Text } from '../ui/Text';
 export function CardPreview({ facts }: { facts: CardFacts }): ReactElement {
   const { t } = useTranslation();
   return (
-    <HeroPanel style={styles.card}>
+    <HeroPanel inactive={facts.status !== 'active'} style={styles.card}>
       <View style={styles.top}>
         <HeroFact
           label={t('linkCard.preview.profile')}
@@ -23,15 +22,7 @@ export function CardPreview({ facts }: { facts: CardFacts }): ReactElement {
         />
         <CardStatusPill status={facts.status} />
       </View>
-      <View
-        accessible
-        role="img"
-        aria-label={t('cards.spokenNumber', { digits: spellDigits(facts.number) })}
-      >
-        <Text variant="heading" color="inverse" style={styles.number}>
-          {groupCardDigits(facts.number)}
-        </Text>
-      </View>
+      <CardNumber number={facts.number} color="inverse" />
       <HeroFact label={t('linkCard.preview.expiry')} value={formatCalendarDate(facts.cardExpiry)} />
     </HeroPanel>
   );
@@ -53,5 +44,4 @@ function HeroFact({ label, value }: { label: string; value: string }): ReactElem
 const styles = StyleSheet.create({
   card: { gap: space.xl },
   top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
-  number: { letterSpacing: 2.5, fontVariant: ['tabular-nums'] },
 });

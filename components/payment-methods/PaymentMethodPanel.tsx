@@ -2,28 +2,26 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isPaymentMethodExpired } from '../../domain/paymentMethodExpiry';
 import type { PaymentMethod } from '../../domain/schemas/account';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useRideContext } from '../../hooks/useRideContext';
 import { setDefaultPaymentMethod } from '../../stores/paymentMethodsStore';
 import { pushToast } from '../../stores/toastStore';
-import { formatPaymentMethodExpiry, getPaymentMethodName } from '../../utils/paymentMethodText';
+import { getPaymentMethodName } from '../../utils/paymentMethodText';
 import { space } from '../../utils/theme';
 import { Panel } from '../ui/Panel';
 import { RowLayout } from '../ui/RowLayout';
 import { StatusPill } from '../ui/StatusPill';
 import { TextLink } from '../ui/TextLink';
 import { RemovePaymentMethodDialog } from './RemovePaymentMethodDialog';
+import { usePaymentMethodExpiry } from './usePaymentMethodExpiry';
 
 export function PaymentMethodPanel({ method }: { method: PaymentMethod }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const today = useRideContext()?.today;
   const [isRemoving, setIsRemoving] = useState(false);
   const name = getPaymentMethodName(method);
-  const isExpired = today !== undefined && isPaymentMethodExpired(method, today);
+  const { isExpired, expiryText } = usePaymentMethodExpiry(method);
   const makeDefault = useAction(
     async () => {
       await setDefaultPaymentMethod(method.id);
@@ -38,9 +36,7 @@ export function PaymentMethodPanel({ method }: { method: PaymentMethod }): React
         icon="card-outline"
         tone={isExpired ? 'neutral' : 'primary'}
         title={name}
-        subtitle={t(isExpired ? 'purchase.payment.expired' : 'purchase.payment.expires', {
-          date: formatPaymentMethodExpiry(method),
-        })}
+        subtitle={expiryText}
         detail={
           isExpired ? (
             <StatusPill tone="danger" label={t('account.paymentMethods.expired')} />

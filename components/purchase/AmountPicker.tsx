@@ -4,8 +4,8 @@ import type { TextInput } from 'react-native';
 
 import type { ErrorCode } from '../../domain/errors';
 import { checkWalletTopUp } from '../../domain/topUpRules';
-import { formatAmountInput } from '../../utils/amountFieldText';
 import {
+  formatAmountInput,
   getAmountErrorMessage,
   getCapacityMessage,
   getPresetAmountsCents,

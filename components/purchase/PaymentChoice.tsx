@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../utils/theme';
+import { PaymentMethodOption } from '../payment-methods/PaymentMethodOption';
 import { Checkbox } from '../ui/Checkbox';
 import { Panel } from '../ui/Panel';
 import { RadioRow } from '../ui/RadioRow';
 import { SectionHeading } from '../ui/SectionHeading';
-import { PaymentMethodOption } from './PaymentMethodOption';
 import type { StepProps } from './stepProps';
 
 interface PaymentChoiceProps extends StepProps {

@@ -8,6 +8,7 @@ import { goBackOrHome } from '../../utils/goBackOrHome';
 import { getTopUpStatus } from '../../utils/topUpStatus';
 import { CancelTopUp } from '../receipts/CancelTopUp';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 
 interface PurchaseActionsProps {
   topUp: TopUp;
@@ -43,25 +44,25 @@ export function PurchaseActions({
   if (needsTap) return closeButton;
   if (status === 'failed') {
     return (
-      <>
+      <ButtonRow>
+        {closeButton}
         <Button
           label={t('common.retry')}
           disabled={isOffline}
           onPress={() => router.replace(`/cards/${topUp.cardId}/top-up?retry=${topUp.id}`)}
         />
-        {closeButton}
-      </>
+      </ButtonRow>
     );
   }
+
   return (
-    <>
-      <Button label={t('common.done')} onPress={goBackOrHome} />
+    <ButtonRow>
       <Button
         label={t('purchase.result.viewReceipt')}
-        icon="receipt-outline"
-        variant="tint"
+        variant="outline"
         onPress={() => router.dismissTo(`/top-ups/${topUp.id}`)}
       />
-    </>
+      <Button label={t('common.done')} onPress={goBackOrHome} />
+    </ButtonRow>
   );
 }

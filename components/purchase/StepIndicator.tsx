@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
   },
   step: { flex: 1, gap: space.xs },
-  bar: { height: space.xs, borderRadius: radii.full, backgroundColor: colors.frost },
+  bar: { height: space.xs, borderRadius: radii.full, backgroundColor: colors.translucentWhite },
   reachedBar: { backgroundColor: colors.surface },
 });

@@ -1,7 +1,6 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { goBackOrHome } from '../../utils/goBackOrHome';
@@ -37,21 +36,18 @@ export function StepScreen({
   const isOffline = useIsOffline();
   const previousStep = TOP_UP_STEPS[TOP_UP_STEPS.indexOf(step) - 1];
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || !previousStep) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onChange({ step: previousStep });
-        return true;
-      });
-      return () => subscription.remove();
-    }, [previousStep, onChange]),
-  );
+  function goBack(): void {
+    if (previousStep) onChange({ step: previousStep });
+    else goBackOrHome();
+  }
+
+  // Android's back button and iOS's edge swipe would otherwise discard the draft.
+  usePreventRemove(previousStep !== undefined, goBack);
 
   return (
     <Screen
       title={t('purchase.title')}
-      onBack={previousStep ? () => onChange({ step: previousStep }) : goBackOrHome}
+      onBack={goBack}
       header={<StepIndicator currentStep={step} />}
       footer={
         <>

@@ -10,6 +10,7 @@ import { goBackOrHome } from '../../utils/goBackOrHome';
 import { formatMoney } from '../../utils/money';
 import { createTopUpDraft, type DraftSource, type TopUpDraft } from '../../utils/topUpDraft';
 import { CardHero } from '../cards/CardHero';
+import { OperatorHelpLink } from '../cards/OperatorHelpLink';
 import { OfflineBanner } from '../shell/OfflineBanner';
 import { Banner } from '../ui/Banner';
 import { Screen } from '../ui/Screen';
@@ -54,6 +55,7 @@ export function TopUpFlow({ card, overview, source }: TopUpFlowProps): ReactElem
         <>
           <CardHero card={card} />
           <Banner kind="error" message={t(`errors.${statusError}`)} />
+          <OperatorHelpLink />
         </>
       );
     }

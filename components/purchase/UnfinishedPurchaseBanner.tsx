@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useResourceData } from '../../hooks/useResource';
 import { useSavedPurchase } from '../../hooks/useSavedPurchase';
 import { overviewResource } from '../../stores/overviewStore';
@@ -13,6 +14,7 @@ import { UnfinishedTopUpNote } from './UnfinishedTopUpNote';
 /** For My Cards: resends an unanswered purchase, or offers to resume the newest unfinished one. */
 export function UnfinishedPurchaseBanner(): ReactElement {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const savedRequest = useSavedPurchase('push');
   const topUp = useResourceData(overviewResource)?.unfinishedTopUps[0];
 
@@ -29,7 +31,7 @@ export function UnfinishedPurchaseBanner(): ReactElement {
   return (
     <>
       <RefusalBanner />
-      {topUp && (
+      {topUp && !isOffline && (
         <UnfinishedTopUpNote
           topUp={topUp}
           action={{

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatMoney } from '../../utils/money';
+import { sumWalletCents } from '../../utils/pendingTopUps';
 import { Banner } from '../ui/Banner';
 import { FactRow } from '../ui/FactRow';
 import { OrderSummary } from './OrderSummary';
@@ -10,9 +11,7 @@ import { ReviewScreen, type ReviewProps } from './ReviewScreen';
 export function WalletReview(props: ReviewProps & { amountCents: number }): ReactElement {
   const { card, draft, amountCents } = props;
   const { t } = useTranslation();
-  const pendingCents = card.pendingTopUps
-    .filter(({ kind }) => kind === 'wallet')
-    .reduce((sum, topUp) => sum + topUp.amountCents, 0);
+  const pendingCents = sumWalletCents(card.pendingTopUps);
   // A bus also loads the pending top-ups, but an NFC tap loads only this one.
   const loadedCents = amountCents + (draft.channel === 'online' ? pendingCents : 0);
 

@@ -1,6 +1,6 @@
 import { maskCardNumber } from '../../domain/cardNumber';
 import { i18n } from '../../locales/i18n';
-import { spellDigits } from '../../utils/cardText';
+import { spellLastDigits } from '../../utils/cardText';
 import { formatMoney } from '../../utils/money';
 
 export function formatPrice(cents: number): string {
@@ -15,7 +15,6 @@ export function formatCardIdentity(
   const prefix = alias === null ? '' : `${alias} `;
   return {
     value: prefix + maskCardNumber(number),
-    spokenValue:
-      prefix + i18n.t('cards.spokenLastDigits', { digits: spellDigits(number.slice(-4)) }),
+    spokenValue: prefix + spellLastDigits(number),
   };
 }

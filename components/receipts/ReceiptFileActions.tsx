@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { TopUp } from '../../domain/schemas/topUps';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { shareReceipt, viewReceipt } from '../../stores/documentsStore';
-import { space } from '../../utils/theme';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 
 export function ReceiptFileActions({ topUp }: { topUp: TopUp }): ReactElement {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function ReceiptFileActions({ topUp }: { topUp: TopUp }): ReactElement {
   const view = useAction(() => viewReceipt(topUp), { toastOnError: true });
   const share = useAction(() => shareReceipt(topUp), { toastOnError: true });
   return (
-    <View style={styles.row}>
+    <ButtonRow>
       <Button
         label={t('receipts.view')}
         icon="document-text-outline"
@@ -23,7 +23,6 @@ export function ReceiptFileActions({ topUp }: { topUp: TopUp }): ReactElement {
         busy={view.isBusy}
         disabled={isOffline}
         onPress={view.run}
-        style={styles.button}
       />
       <Button
         label={t(Platform.OS === 'web' ? 'receipts.download' : 'receipts.share')}
@@ -31,13 +30,7 @@ export function ReceiptFileActions({ topUp }: { topUp: TopUp }): ReactElement {
         busy={share.isBusy}
         disabled={isOffline}
         onPress={share.run}
-        style={styles.button}
       />
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
-});

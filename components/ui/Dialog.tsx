@@ -1,9 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  View,
+  type TextInput,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, shadows, sizes, space } from '../../utils/theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Entrance } from './Entrance';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -13,11 +22,19 @@ interface DialogProps {
   title: string;
   /** Called by the close button, a press on the scrim, Android's back button and the escape key. */
   onClose: () => void;
+  /** Use it in place of `autoFocus`, which runs before the modal has a window for the keyboard. */
+  initialFocusRef?: RefObject<TextInput | null>;
   children: ReactNode;
 }
 
 /** A centred modal whose body scrolls. Its children are mounted only while it is visible. */
-export function Dialog({ visible, title, onClose, children }: DialogProps): ReactElement | null {
+export function Dialog({
+  visible,
+  title,
+  onClose,
+  initialFocusRef,
+  children,
+}: DialogProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
@@ -33,10 +50,12 @@ export function Dialog({ visible, title, onClose, children }: DialogProps): Reac
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={() => initialFocusRef?.current?.focus()}
       onRequestClose={onClose}
     >
       {/* A Pressable scrim would take the dialog's initial keyboard focus. */}
       <View
+        testID="dialog-scrim"
         style={styles.scrim}
         onStartShouldSetResponder={() => true}
         onResponderRelease={handleScrimPress}
@@ -70,6 +89,7 @@ export function Dialog({ visible, title, onClose, children }: DialogProps): Reac
           </ScrollView>
         </Entrance>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
 export const linkCard = {
   title: 'Link Card',
+  limitTitle: 'You’ve linked {{limit}} cards',
   chooseMethod: 'How do you want to add it?',
   methodsHint: 'You can link your own card or a family member’s.',
   method: {

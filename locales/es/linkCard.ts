@@ -1,5 +1,6 @@
 export const linkCard = {
   title: 'Vincular tarjeta',
+  limitTitle: 'Ya tienes {{limit}} tarjetas',
   chooseMethod: '¿Cómo quieres añadirla?',
   methodsHint: 'Puedes vincular tu tarjeta o la de alguien de tu familia.',
   method: {
@@ -13,8 +14,8 @@ export const linkCard = {
   checking: 'Comprobando la tarjeta',
   number: {
     label: 'Número de tarjeta',
-    hint: 'Los {{length}} dígitos del reverso de la tarjeta.',
-    wrongLength: 'El número de tarjeta tiene {{length}} dígitos, y aquí hay {{typedLength}}.',
+    hint: 'Las {{length}} cifras del reverso de la tarjeta.',
+    wrongLength: 'El número de tarjeta tiene {{length}} cifras, y aquí hay {{typedLength}}.',
   },
   camera: {
     deniedTitle: 'Saldika necesita la cámara',

@@ -106,7 +106,7 @@ export const purchase = {
     refunding: 'El dinero vuelve a la tarjeta bancaria con la que pagaste.',
     refunded: 'Tu banco puede tardar unos días en mostrar el reembolso.',
     reference: 'Referencia',
-    readyAt: 'Lista hacia',
+    readyAt: 'Lista desde (aprox.)',
     viewReceipt: 'Ver el recibo',
     refundNote: 'Si no se carga en 15 minutos, te devolvemos el dinero.',
   },

@@ -115,3 +115,11 @@ test('a phone that is not approved is not offered linking by NFC', async ({
   await expect(page.getByRole('button', { name: 'Tap the card' })).toBeHidden();
   await expectAccessible(page);
 });
+
+test('an account with 20 cards is told so before it enters a number', async ({ page, rider }) => {
+  await Promise.all(Array.from({ length: 20 }, () => rider.linkNewCard()));
+
+  await page.goto('/link-card');
+
+  await expect(page.getByText('You’ve linked 20 cards')).toBeVisible();
+});

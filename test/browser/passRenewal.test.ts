@@ -10,7 +10,7 @@ test('a pass is renewed before it ends and shows as queued', async ({ page, harn
   await page.getByRole('button', { name: 'Pass renewal, Off' }).click();
   await page.getByRole('switch', { name: 'Pass renewal' }).click();
   await expect(
-    page.getByText(/we’ll charge €40 to Visa •••• 4242.*The next charge is on/),
+    page.getByText(/we’ll charge €40 to Visa ••••\s4242.*The next charge is on/),
   ).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Save', exact: true }).click();

@@ -146,3 +146,13 @@ test('a whole purchase works by keyboard alone', async ({ page, rider }) => {
   await expect(getVisibleText(page, '€20.00 pending')).toBeVisible();
   expect((await rider.get('/me/payment-methods')).body).toMatchObject([{ last4: '4242' }]);
 });
+
+test('reloading the result logs no error', async ({ page, rider }) => {
+  const topUp = await rider.buyTopUp(await rider.linkNewCard());
+  // Any locator would count as a user gesture, so the page first loads undisturbed.
+  const pushRegistration = page.waitForResponse('**/me/push-token');
+  await page.goto(`/purchases/${topUp.id}`);
+  await pushRegistration;
+
+  await expectHeading(page, 'Top-up confirmed');
+});

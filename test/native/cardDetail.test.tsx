@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { Keyboard } from 'react-native';
 
 import { devConsole, signIn } from './support/backend';
 import { pressControl } from './support/pressControl';
@@ -42,10 +43,24 @@ test('an auto-recharge rule is saved with a method added in the in-app browser',
   expect(rule.topUpCents).toBe(2500);
 });
 
+test('a press outside a dialog closes the keyboard and keeps the typed text', async () => {
+  const rider = await signIn();
+  await renderApp({ rider, path: `/cards/${(await rider.linkNewCard()).id}` });
+  await pressControl('button', 'Rename');
+  fireEvent.changeText(screen.getByLabelText('Alias'), 'Leo');
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+
+  fireEvent(screen.getByTestId('dialog-scrim'), 'responderRelease');
+
+  expect(screen.getByDisplayValue('Leo')).toBeOnTheScreen();
+});
+
 test.each([
   ['pass-renewal', 'Every 30 days'],
   ['sharing', 'Only you have this card'],
   ['lost', 'Report lost'],
+  ['read', 'Hold your card to the phone'],
+  ['unknown', 'This page doesn’t exist'],
 ])('the %s screen renders', async (route, expectedText) => {
   const rider = await signIn();
   const card = await rider.linkNewCard({

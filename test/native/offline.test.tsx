@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { signIn } from './support/backend';
 import { setAirplaneMode } from './support/network';
@@ -17,6 +18,10 @@ test('acceptance check 11: Offline', async () => {
 
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
   expect(screen.getByText('€3.00')).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Offline. This device has no connection.',
+    { queue: true },
+  );
   expect(screen.getByText(/Last updated: .*\d\d:\d\d/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Top up/ })).toBeDisabled();
 

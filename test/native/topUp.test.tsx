@@ -1,6 +1,7 @@
 import { afterAll, beforeEach, expect, jest, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
+import { router } from 'expo-router';
 import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 
 import { devConsole, signIn } from './support/backend';
@@ -48,6 +49,19 @@ test('acceptance check 8: NFC top-up', async () => {
   await waitFor(() => expect(jest.mocked(notificationAsync).mock.calls).toEqual([['success']]));
   await closeApp();
   expect((await rider.get('/topups')).body).toMatchObject([{ channel: 'nfc', state: 'applied' }]);
+});
+
+test('the system back gesture returns to the previous step with its choice', async () => {
+  const rider = await signIn();
+  await rider.linkNewCard({ alias: 'Ana' });
+  await renderApp({ rider });
+  await pressControl('button', 'Top up Ana');
+  await pressControl('radio', '€20');
+  await pressControl('button', 'Continue');
+
+  await act(async () => router.back());
+
+  expect(screen.getByRole('radio', { name: '€20' })).toBeChecked();
 });
 
 test('closing the in-app browser leaves the payment to be resumed', async () => {

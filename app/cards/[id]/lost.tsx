@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OperatorContact } from '../../../components/account/OperatorContact';
-import { CardHeading } from '../../../components/card-detail/CardHeading';
 import { CardScreen } from '../../../components/card-detail/CardScreen';
+import { CardNumber } from '../../../components/cards/CardNumber';
+import { CardRow } from '../../../components/cards/CardRow';
 import { LostReportPanel } from '../../../components/lost-card/LostReportPanel';
 import { RefundOffer } from '../../../components/lost-card/RefundOffer';
 import { SectionHeading } from '../../../components/ui/SectionHeading';
 import { Text } from '../../../components/ui/Text';
-import { groupCardDigits } from '../../../domain/cardNumber';
-import { spellDigits } from '../../../utils/cardText';
 
 export default function LostCardRoute(): ReactElement {
   const { t } = useTranslation();
@@ -18,21 +17,14 @@ export default function LostCardRoute(): ReactElement {
     <CardScreen title={t('cardDetail.lost.title')}>
       {(card) => (
         <>
-          <CardHeading card={card} />
+          <CardRow card={card} />
           <LostReportPanel card={card} />
           {(card.lostAt !== null || !card.canReportLost) && <RefundOffer card={card} />}
           <SectionHeading title={t('cardDetail.lost.blockTitle')} />
           <Text variant="bodySmall" color="label">
             {t(`cardDetail.lost.${card.status === 'blocked' ? 'alreadyBlocked' : 'blockHint'}`)}
           </Text>
-          <Text
-            selectable
-            role="group"
-            aria-label={t('cards.spokenNumber', { digits: spellDigits(card.number) })}
-            variant="subheading"
-          >
-            {groupCardDigits(card.number)}
-          </Text>
+          <CardNumber number={card.number} />
           <OperatorContact />
         </>
       )}

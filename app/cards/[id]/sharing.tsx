@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccessRequest } from '../../../components/card-detail/AccessRequest';
-import { CardHeading } from '../../../components/card-detail/CardHeading';
 import { CardScreen } from '../../../components/card-detail/CardScreen';
 import { CardLinkList } from '../../../components/card-sharing/CardLinkList';
+import { CardRow } from '../../../components/cards/CardRow';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Panel } from '../../../components/ui/Panel';
 import { canReadHistory } from '../../../domain/historyAccess';
@@ -16,7 +16,7 @@ export default function SharingRoute(): ReactElement {
     <CardScreen title={t('cardDetail.sharing.title')}>
       {(card) => (
         <>
-          <CardHeading card={card} />
+          <CardRow card={card} />
           {canReadHistory(card.role) ? (
             <Panel variant="list">
               <ListRow

@@ -59,7 +59,7 @@ describe.each(LANGUAGES)('in %s', (language) => {
 
   test('a notice names a card with no alias by its masked number', () => {
     for (const content of CARD_CONTENTS)
-      expect(renderContent(content, language).body).toContain(' •••• 8733');
+      expect(renderContent(content, language).body).toContain(' ••••\u00A08733');
   });
 });
 

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { isPaymentMethodExpired } from '../../domain/paymentMethodExpiry';
 import type { PaymentMethod } from '../../domain/schemas/account';
-import { useRideContext } from '../../hooks/useRideContext';
-import { formatPaymentMethodExpiry, getPaymentMethodName } from '../../utils/paymentMethodText';
+import { getPaymentMethodName } from '../../utils/paymentMethodText';
 import { RadioRow } from '../ui/RadioRow';
+import { usePaymentMethodExpiry } from './usePaymentMethodExpiry';
 
 interface PaymentMethodOptionProps {
   method: PaymentMethod;
@@ -18,16 +16,13 @@ export function PaymentMethodOption({
   method,
   ...radioProps
 }: PaymentMethodOptionProps): ReactElement {
-  const { t } = useTranslation();
-  const today = useRideContext()?.today;
-  const isExpired = today !== undefined && isPaymentMethodExpired(method, today);
-  const date = formatPaymentMethodExpiry(method);
+  const { isExpired, expiryText } = usePaymentMethodExpiry(method);
   return (
     <RadioRow
       {...radioProps}
       icon="card-outline"
       title={getPaymentMethodName(method)}
-      subtitle={t(isExpired ? 'purchase.payment.expired' : 'purchase.payment.expires', { date })}
+      subtitle={expiryText}
       disabled={isExpired}
     />
   );

@@ -31,6 +31,45 @@ const SERVICE_ONLY_LIBRARIES = [
 ];
 const OVERSIZED_ROOT_IMPORTS = ['zod', 'date-fns', '@expo/vector-icons'];
 
+/** Node and Chromium have these, so no test would notice that Hermes and Expo's polyfills don't. */
+const HERMES_MISSING_GLOBALS = [
+  'crypto',
+  'Buffer',
+  'WebAssembly',
+  'Atomics',
+  'SharedArrayBuffer',
+  'Iterator',
+  'Temporal',
+];
+const HERMES_MISSING_METHODS = [
+  'toSorted',
+  'formatToParts',
+  'formatRange',
+  'throwIfAborted',
+  'toBase64',
+  'toHex',
+  'union',
+  'intersection',
+  'difference',
+];
+const HERMES_MISSING_STATICS = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Promise: ['try'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+const HERMES_MESSAGE = 'Hermes does not provide it on both iOS and Android.';
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', '.cache', 'android', 'ios', 'test-results'] },
   expoConfig,
@@ -83,6 +122,23 @@ module.exports = defineConfig([
             },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ['{app,components,hooks,stores,services,utils,locales,domain}/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.{ts,tsx}', 'domain/schemas/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...HERMES_MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_MISSING_METHODS.map((property) => ({ property, message: HERMES_MESSAGE })),
+        ...Object.entries(HERMES_MISSING_STATICS).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+        ),
       ],
     },
   },

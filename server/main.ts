@@ -1,3 +1,4 @@
+import { destination } from 'pino';
 import { createServer } from './createServer';
 import { createLogger } from './logger';
 import { createProductionDependencies } from './production/dependencies';
@@ -5,9 +6,12 @@ import { createMetricsServer } from './production/metrics';
 import { readSettings, SettingsError } from './production/settings';
 import { drainOnSignal } from './production/shutdown';
 
+/** One write for about 20 request lines. pino flushes the rest when the process exits. */
+const LOG_BUFFERING = { sync: false, minLength: 4096, periodicFlush: 200 };
+
 async function startServer(): Promise<void> {
   const settings = readSettings(process.env);
-  const logger = createLogger(settings.logLevel);
+  const logger = createLogger(settings.logLevel, destination(LOG_BUFFERING));
   // Node's own handler would print every property of the error, row values included.
   process.on('uncaughtException', (error) => {
     logger.fatal({ err: error }, 'server failed');

@@ -13,7 +13,6 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { SkeletonRows } from '../../components/ui/SkeletonRows';
-import { TextLink } from '../../components/ui/TextLink';
 import type { Notice } from '../../domain/schemas/notices';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -53,6 +52,13 @@ export default function NotificationsRoute(): ReactElement {
     { toastOnError: true },
   );
 
+  const markAllAction = {
+    label: t('notices.markAllRead'),
+    icon: 'checkmark-done',
+    disabled: isOffline,
+    onPress: markAll.run,
+  } as const;
+
   const openNotice = useCallback((notice: Notice) => {
     setSelectedNotice(notice);
     // On failure the notice visibly stays unread, and an error would only interrupt reading it.
@@ -77,16 +83,7 @@ export default function NotificationsRoute(): ReactElement {
       scrollable={false}
       background="white"
       title={t('notices.title')}
-      titleTrailing={
-        hasUnread && (
-          <TextLink
-            color="inverse"
-            label={t('notices.markAllRead')}
-            disabled={isOffline}
-            onPress={markAll.run}
-          />
-        )
-      }
+      titleAction={hasUnread ? markAllAction : undefined}
       refreshing={refresh.isBusy}
       onRefresh={refresh.run}
     >

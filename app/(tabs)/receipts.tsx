@@ -12,7 +12,6 @@ import { NoTopUps } from '../../components/top-ups/NoTopUps';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonRows } from '../../components/ui/SkeletonRows';
-import { TextLink } from '../../components/ui/TextLink';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCardFilter } from '../../hooks/useCardFilter';
@@ -59,14 +58,11 @@ export default function ReceiptsRoute(): ReactElement {
       scrollable={false}
       background="grey"
       title={t('receipts.title')}
-      titleTrailing={
-        <TextLink
-          label={t('statements.title')}
-          icon="documents-outline"
-          color="inverse"
-          onPress={() => router.navigate({ pathname: '/statements', params: { cardId } })}
-        />
-      }
+      titleAction={{
+        label: t('statements.title'),
+        icon: 'documents-outline',
+        onPress: () => router.navigate({ pathname: '/statements', params: { cardId } }),
+      }}
       refreshing={refresh.isBusy}
       onRefresh={refresh.run}
     >

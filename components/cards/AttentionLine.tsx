@@ -14,6 +14,7 @@ import { IconCircle } from '../ui/IconCircle';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 interface Fix {
   textKey: 'topUp' | 'renewPass' | 'fixRule' | 'getHelp';
@@ -37,6 +38,7 @@ const FIX_BY_REASON: Record<AttentionReason, Fix> = {
 export function AttentionLine({ cards }: { cards: Card[] }): ReactElement | null {
   const { t } = useTranslation();
   const context = useRideContext();
+  const isLargeText = useIsLargeText();
   const [firstItem, ...otherItems] = context ? findAttentionItems(cards, context) : [];
   if (!context || !firstItem) return null;
 
@@ -51,7 +53,7 @@ export function AttentionLine({ cards }: { cards: Card[] }): ReactElement | null
 
   return (
     <Panel style={styles.panel}>
-      <IconCircle icon="alert" tone="warning" size={32} />
+      {!isLargeText && <IconCircle icon="alert" tone="warning" size={32} />}
       <View style={styles.body}>
         <View role="status" style={styles.texts}>
           <Text variant="bodySmall" weight="medium">

@@ -10,6 +10,7 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
+import { useIsLargeText } from '../ui/useIsLargeText';
 import { useLinkCardAction } from './useLinkCardAction';
 
 const MAX_FONT_SCALE = 1.2;
@@ -22,6 +23,7 @@ interface HomeHeaderProps {
 export function HomeHeader({ email, showLinkButton }: HomeHeaderProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const linkAction = useLinkCardAction();
   const [initial] = email?.toUpperCase() ?? '';
 
@@ -38,9 +40,11 @@ export function HomeHeader({ email, showLinkButton }: HomeHeaderProps): ReactEle
         >
           {t('common.appName')}
         </Text>
-        <Text variant="caption" color="inverse" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {t('common.tagline')}
-        </Text>
+        {!isLargeText && (
+          <Text variant="caption" color="inverse" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {t('common.tagline')}
+          </Text>
+        )}
       </View>
       {showLinkButton && <IconButton {...linkAction} color="inverse" style={styles.linkButton} />}
       <Tappable

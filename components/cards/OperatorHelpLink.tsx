@@ -9,7 +9,7 @@ export function OperatorHelpLink(): ReactElement {
   const { t } = useTranslation();
   return (
     <TextLink
-      label={t('account.help.contact')}
+      label={t('cards.attention.action.getHelp')}
       icon="call-outline"
       onPress={() => router.navigate('/settings/help')}
     />

@@ -8,6 +8,7 @@ import { colors, space } from '../../utils/theme';
 import { PullToRefresh } from './PullToRefresh';
 import { RefreshButton } from './RefreshButton';
 import { TitleBar } from './TitleBar';
+import { TitleBarAction, type TitleBarActionProps } from './TitleBarAction';
 import { useIsLargeText } from './useIsLargeText';
 import { Wash } from './Wash';
 
@@ -15,7 +16,7 @@ interface ScreenProps {
   /** Shows the title bar. */
   title?: string;
   onBack?: () => void;
-  titleTrailing?: ReactNode;
+  titleAction?: TitleBarActionProps;
   /** Fixed content above the scrolling area. Without a `title`, it must pad the top inset itself. */
   header?: ReactNode;
   background?: 'wash' | 'grey' | 'white';
@@ -33,7 +34,7 @@ interface ScreenProps {
 export function Screen({
   title,
   onBack,
-  titleTrailing,
+  titleAction,
   header,
   background = 'wash',
   scrollable = true,
@@ -66,7 +67,7 @@ export function Screen({
           onBack={onBack}
           trailing={
             <>
-              {titleTrailing}
+              {titleAction && <TitleBarAction {...titleAction} />}
               {onRefresh && (
                 <RefreshButton color="inverse" refreshing={refreshing} onRefresh={onRefresh} />
               )}

@@ -40,7 +40,7 @@ export function TitleBar({ title, onBack, trailing }: TitleBarProps): ReactEleme
         >
           {title}
         </Text>
-        <View style={styles.trailing}>{trailing}</View>
+        {trailing}
       </View>
     </View>
   );
@@ -59,11 +59,4 @@ const styles = StyleSheet.create({
   },
   back: { marginLeft: -space.md },
   title: { flex: 1 },
-  trailing: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    maxWidth: '50%',
-  },
 });

@@ -56,7 +56,7 @@ test('Top up is disabled with the reason', async ({ page, harness, rider }) => {
   await harness.devConsole.advanceClock(0);
   await setAirplaneMode(page, false);
   await expect(page.getByText('This card is blocked.')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Contact the operator' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Get help' })).toBeVisible();
   await expect(topUpButton).toBeDisabled();
 });
 

@@ -150,9 +150,9 @@ test('a whole purchase works by keyboard alone', async ({ page, rider }) => {
 test('reloading the result logs no error', async ({ page, rider }) => {
   const topUp = await rider.buyTopUp(await rider.linkNewCard());
   // Any locator would count as a user gesture, so the page first loads undisturbed.
-  const pushRegistration = page.waitForResponse('**/me/push-token');
+  const cardsResponse = page.waitForResponse('**/api/cards');
   await page.goto(`/purchases/${topUp.id}`);
-  await pushRegistration;
+  await cardsResponse;
 
   await expectHeading(page, 'Top-up confirmed');
 });

@@ -1,8 +1,14 @@
 import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import type { ComponentProps, FunctionComponent } from 'react';
 
+// These must be evaluated before the first render. Metro defers every import that binds a name.
+import './locales/i18n';
+import './services/announcer';
 import { setDeviceServices } from './services/deviceServices';
 import type { DeviceServices } from './types/device';
+
+void SplashScreen.preventAutoHideAsync();
 
 type RouterProps = ComponentProps<typeof ExpoRoot>;
 

@@ -9,8 +9,6 @@ import { restoreLanguage } from '../stores/languageStore';
 import { restoreSession, watchSharedSession } from '../stores/sessionStore';
 import { fontSources } from '../utils/fontSources';
 
-void SplashScreen.preventAutoHideAsync();
-
 /** Returns true once the stored state has been read. Waits for neither the fonts nor the server. */
 export function useAppStartup(): boolean {
   const [isRestored, setIsRestored] = useState(false);

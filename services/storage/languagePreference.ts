@@ -8,8 +8,9 @@ const STORAGE_KEY = 'saldika.language';
 /** The language that the rider chose, or else the first one of the phone that the app supports. */
 export async function readLanguagePreference(): Promise<Language> {
   const savedCode = await getDeviceServices().storage.cache.getItem(STORAGE_KEY);
-  const codes = [savedCode, ...getLocales().map((locale) => locale.languageCode)];
-  return codes.find(isLanguage) ?? 'en';
+  if (isLanguage(savedCode)) return savedCode;
+  const deviceCodes = getLocales().map((locale) => locale.languageCode);
+  return deviceCodes.find(isLanguage) ?? 'en';
 }
 
 export async function saveLanguagePreference(language: Language): Promise<void> {

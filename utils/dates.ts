@@ -5,13 +5,16 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { getDateLocale, i18n } from '../locales/i18n';
 
+const DATE_PATTERN = 'd MMM yyyy';
+const TIME_PATTERN = 'HH:mm';
+
 function formatIsoText(isoText: string, pattern: string): string {
   return format(parseISO(isoText), pattern, { locale: getDateLocale() });
 }
 
 /** The day of an ISO timestamp in the phone's time zone: "8 Jan 2027". */
 export function formatDate(timestamp: string): string {
-  return formatIsoText(timestamp, 'd MMM yyyy');
+  return formatIsoText(timestamp, DATE_PATTERN);
 }
 
 /** A `YYYY-MM-DD` date of the operator's calendar, which reads the same in any time zone. */
@@ -21,18 +24,17 @@ export function formatCalendarDate(calendarDate: string): string {
 
 /** "09:42" */
 export function formatTime(timestamp: string): string {
-  return formatIsoText(timestamp, 'HH:mm');
+  return formatIsoText(timestamp, TIME_PATTERN);
 }
 
 /** "8 Jan 2027, 09:42" */
 export function formatDateTime(timestamp: string): string {
-  return `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
+  return formatIsoText(timestamp, `${DATE_PATTERN}, ${TIME_PATTERN}`);
 }
 
 /** "Today, 09:42" or "Yesterday, 09:42"; any other day as `formatDateTime`. */
 export function formatRelativeDateTime(timestamp: string): string {
-  const time = formatTime(timestamp);
-  if (isToday(timestamp)) return i18n.t('common.todayAt', { time });
-  if (isYesterday(timestamp)) return i18n.t('common.yesterdayAt', { time });
+  if (isToday(timestamp)) return i18n.t('common.todayAt', { time: formatTime(timestamp) });
+  if (isYesterday(timestamp)) return i18n.t('common.yesterdayAt', { time: formatTime(timestamp) });
   return formatDateTime(timestamp);
 }

@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Card } from '../../domain/schemas/cards';
 import { isCardUsable } from '../../domain/topUpRules';
 import { useRideContext } from '../../hooks/useRideContext';
-import { getBalanceLevel, type BalanceLevel } from '../../utils/cardReadiness';
+import { getBalanceLevel, type BalanceLevel, type RideContext } from '../../utils/cardReadiness';
 import { radii, space, textColors, type TextColor } from '../../utils/theme';
 import { HeroPanel } from '../ui/HeroPanel';
 import { Icon } from '../ui/Icon';
@@ -29,9 +30,20 @@ interface CardHeroProps {
 }
 
 /** A transit card drawn as a card. Screen readers get it as one element with a spoken summary. */
-export function CardHero({ card, showFullNumber = false, onPress }: CardHeroProps): ReactElement {
+export function CardHero(props: CardHeroProps): ReactElement {
+  return <MemoizedCardFace {...props} context={useRideContext()} />;
+}
+
+// Each reload of the overview gives a new context, nearly always with the same values.
+const MemoizedCardFace = memo(CardFace, isEqual);
+
+function CardFace({
+  card,
+  context,
+  showFullNumber = false,
+  onPress,
+}: CardHeroProps & { context: RideContext | undefined }): ReactElement {
   const { t } = useTranslation();
-  const context = useRideContext();
   const isLargeText = useIsLargeText();
   const texts = getHeroTexts(t, card, { context, showFullNumber });
   const isUsable = isCardUsable(card);

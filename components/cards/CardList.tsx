@@ -2,9 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Card } from '../../domain/schemas/cards';
+import { Deferred } from '../ui/Deferred';
 import { EmptyState } from '../ui/EmptyState';
 import { CardListItem } from './CardListItem';
 import { useLinkCardAction } from './useLinkCardAction';
+
+/** As many cards as fill a tall phone. */
+const FIRST_PAINT_CARD_COUNT = 3;
 
 export function CardList({ cards }: { cards: Card[] }): ReactNode {
   const { t } = useTranslation();
@@ -20,5 +24,12 @@ export function CardList({ cards }: { cards: Card[] }): ReactNode {
       />
     );
   }
-  return cards.map((card) => <CardListItem key={card.id} card={card} />);
+
+  const items = cards.map((card) => <CardListItem key={card.id} card={card} />);
+  return (
+    <>
+      {items.slice(0, FIRST_PAINT_CARD_COUNT)}
+      <Deferred>{items.slice(FIRST_PAINT_CARD_COUNT)}</Deferred>
+    </>
+  );
 }

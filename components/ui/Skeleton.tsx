@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import type { DimensionValue } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 
 import { colors, radii } from '../../utils/theme';
-import { Pulse } from './Pulse';
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -10,13 +9,11 @@ interface SkeletonProps {
   radius?: number;
 }
 
-/** One decorative placeholder bar. */
+/** One decorative placeholder bar. Put a group of them in one `Pulse`. */
 export function Skeleton({
   width = '100%',
   height = 16,
   radius = radii.xs,
 }: SkeletonProps): ReactElement {
-  return (
-    <Pulse style={{ width, height, borderRadius: radius, backgroundColor: colors.hairline }} />
-  );
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.hairline }} />;
 }

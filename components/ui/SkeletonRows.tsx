@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, space } from '../../utils/theme';
 import { Panel } from './Panel';
+import { Pulse } from './Pulse';
 import { Skeleton } from './Skeleton';
 
 /** The loading state of a list: a panel of placeholder rows, labelled for screen readers. */
@@ -12,14 +13,14 @@ export function SkeletonRows({ rowCount = 3 }: { rowCount?: number }): ReactElem
   return (
     <Panel variant="list" accessible role="progressbar" aria-label={t('common.loading')}>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={styles.row}>
+        <Pulse key={index} style={styles.row}>
           <Skeleton width={36} height={36} radius={radii.full} />
           <View style={styles.lines}>
             <Skeleton width="60%" />
             <Skeleton width="40%" height={12} />
           </View>
           <Skeleton width={48} />
-        </View>
+        </Pulse>
       ))}
     </Panel>
   );

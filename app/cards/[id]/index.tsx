@@ -8,6 +8,7 @@ import { CardSettings } from '../../../components/card-detail/CardSettings';
 import { CardSummary } from '../../../components/card-detail/CardSummary';
 import { PendingTopUpPanel } from '../../../components/card-detail/PendingTopUpPanel';
 import { RuleRow } from '../../../components/card-detail/RuleRow';
+import { Deferred } from '../../../components/ui/Deferred';
 import { Panel } from '../../../components/ui/Panel';
 import { refreshCardDetail } from '../../../stores/cardDetailStore';
 
@@ -26,8 +27,10 @@ export default function CardDetailRoute(): ReactElement {
           <Panel variant="ruled">
             <RuleRow card={card} ruleKind="wallet" />
           </Panel>
-          <CardActivityTabs card={card} />
-          <CardSettings card={card} />
+          <Deferred>
+            <CardActivityTabs card={card} />
+            <CardSettings card={card} />
+          </Deferred>
         </>
       )}
     </CardScreen>

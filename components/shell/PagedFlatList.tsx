@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import {
+  FlatList,
+  InteractionManager,
+  Platform,
+  StyleSheet,
+  type ListRenderItem,
+} from 'react-native';
 
 import type { PagedList } from '../../stores/resource/createPagedResource';
 import { getErrorMessage } from '../../utils/apiError';
@@ -8,6 +14,12 @@ import { space } from '../../utils/theme';
 import { Banner } from '../ui/Banner';
 import { PullToRefresh } from '../ui/PullToRefresh';
 import { SkeletonRows } from '../ui/SkeletonRows';
+
+const TASK_DEADLINE_MS = 16;
+
+// Without a deadline, react-native-web mounts further rows in an idle callback. The browser
+// postpones that for as long as the rider scrolls, which leaves the list blank.
+if (Platform.OS === 'web') InteractionManager.setDeadline(TASK_DEADLINE_MS);
 
 interface PagedFlatListProps<Item> {
   list: PagedList<Item> | undefined;

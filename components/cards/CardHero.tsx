@@ -50,7 +50,7 @@ function CardFace({
   const balanceLevel = context && isUsable ? getBalanceLevel(card, context) : 'sufficient';
 
   const panel = (
-    <HeroPanel inactive={!isUsable} style={styles.panel}>
+    <HeroPanel inactive={!isUsable} style={[styles.panel, isLargeText && styles.tallPanel]}>
       <View style={[styles.top, isLargeText && styles.stacked]}>
         <View style={styles.shrink}>
           <Text variant="subheading" color="inverse">
@@ -114,6 +114,8 @@ function CardFace({
 const styles = StyleSheet.create({
   target: { borderRadius: radii.lg },
   panel: { gap: space.lg, paddingVertical: space.lg },
+  // The orange corner grows with the height of the card.
+  tallPanel: { paddingBottom: space.huge },
   top: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
   stacked: { flexDirection: 'column' },
   shrink: { flexShrink: 1 },

@@ -28,9 +28,11 @@ const DESCRIPTIONS: Record<Language, string> = {
   es: 'Guardar una tarjeta bancaria en Saldika',
 };
 
+const PAYMENT_ID_PREFIX = 'setup_';
+
 /** Returns 30 characters, as the gateway requires. */
 function generatePaymentId(): string {
-  return `setup_${randomBytes(12).toString('hex')}`;
+  return PAYMENT_ID_PREFIX + randomBytes(12).toString('hex');
 }
 
 export async function startPaymentMethodSetup(
@@ -124,6 +126,7 @@ export async function wakePaymentMethodSetup(
   paymentId: string,
   now: Date,
 ): Promise<void> {
+  if (!paymentId.startsWith(PAYMENT_ID_PREFIX)) return;
   await db
     .updateTable('paymentMethodSetups')
     .set({ nextAttemptAt: now })

@@ -33,7 +33,7 @@ export async function enableAutoRecharge(rider: Rider, card: { id: string }, fie
 
 export async function listNoticesOfKind(rider: Rider, kind: string) {
   const notices = await getSuccessBody(rider.get('/notices'));
-  return notices.filter((notice) => notice.kind === kind);
+  return notices.filter((notice: { kind: string }) => notice.kind === kind);
 }
 
 export function listTopUps(rider: Rider, query = {}) {

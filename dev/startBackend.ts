@@ -1,4 +1,3 @@
-import getPort from 'get-port';
 import type { ServerDependencies } from '../server/context';
 import { createServer, type Server } from '../server/createServer';
 import { createPool } from '../server/db/pool';
@@ -7,6 +6,7 @@ import { createLogger } from '../server/logger';
 import type { ServerSettings } from '../server/serverSettings';
 import { createConsole } from './console/createConsole';
 import { createPhones } from './console/phones';
+import { findFreePort } from './freePort';
 import { getPublicHostname, LOOPBACK_HOST, startListening } from './stand-in/httpServer';
 import {
   getGatewaySettings,
@@ -72,7 +72,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const gateways = createGateways(getGatewaySettings(standIns, options.gatewayTimeoutMs));
   const phones = createPhones(standIns.cardSystem.controls);
   const pool = createPool(options.databaseUrl, poolSize, logger);
-  const port = options.port || (await getPort({ host }));
+  const port = options.port || (await findFreePort(host));
   const settings = createDevSettings(`http://${getPublicHostname(host)}:${port}`, options.appUrls);
   const { clock, payments } = standIns;
 

@@ -1,4 +1,4 @@
-import getPort from 'get-port';
+import { findFreePort } from '../../dev/freePort';
 import { getProductionEnv } from '../../dev/productionEnv';
 import { spawnProcess } from './childProcess';
 import type { TestBackend } from './testBackend';
@@ -12,8 +12,8 @@ export async function startServerProcess(
   env: Record<string, string> = {},
   command = SERVER_COMMAND,
 ) {
-  const port = await getPort();
-  const metricsPort = await getPort();
+  const port = await findFreePort();
+  const metricsPort = await findFreePort();
   const apiUrl = `http://127.0.0.1:${port}`;
   const child = spawnProcess(command, {
     ...getProductionEnv(harness.backend, harness.databaseUrl),

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
-import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
+import { findFreePort } from '../../../dev/freePort';
 import { createDatabaseIfMissing, createTemporaryDatabase } from '../../../dev/database';
 import { cardFactsSchema } from '../../../domain/schemas/cards';
 import { createApiClient, getSuccessBody } from '../../support/apiClient';
@@ -20,7 +20,7 @@ const SASL_REPLIES = ['R\0\0\0\x17\0\0\0\x0aSCRAM-SHA-256\0\0', 'R\0\0\0\x08\0\0
 
 test('the dev server starts with sample cards and a test login, and stops on Ctrl+C', async () => {
   const database = await createTemporaryDatabase();
-  const [port, consolePort] = [await getPort(), await getPort()];
+  const [port, consolePort] = [await findFreePort(), await findFreePort()];
   const urls = {
     apiUrl: `http://localhost:${port}`,
     consoleUrl: `http://localhost:${consolePort}`,
@@ -47,7 +47,7 @@ test('the dev server starts with sample cards and a test login, and stops on Ctr
 }, 120_000);
 
 test('npm test names the address at which PostgreSQL does not answer', async () => {
-  const address = `localhost:${await getPort()}/saldika_dev`;
+  const address = `localhost:${await findFreePort()}/saldika_dev`;
   const child = spawnProcess(['npm', 'run', '--silent', 'pretest'], {
     DATABASE_URL: `postgres://ana:hunter2@${address}`,
   });

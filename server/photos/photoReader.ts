@@ -1,15 +1,12 @@
 import path from 'node:path';
-import { Piscina } from 'piscina';
 import type { CardNumberFormat } from '../../domain/cardNumber';
 import type { ParseResult } from '../../domain/errors';
 import { ApiError, unwrapParseResult } from '../http/apiError';
-import { MINUTE_MS } from '../time';
+import { createThreadPool } from '../threadPool';
 import { assertPhotoAccepted } from './decodePhoto';
 import type { PhotoTask } from './photoWorker';
 
 const MAX_QUEUED_PHOTO_COUNT = 8;
-/** An idle thread exits after this time, which releases the memory of the models. */
-const IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
 
 export interface PhotoReader {
   /** Throws `ApiError` if the photo is refused, shows no number, or the queue is full. */
@@ -19,16 +16,9 @@ export interface PhotoReader {
 
 /** The thread starts, and loads the models, with the first photo. */
 export function createPhotoReader(): PhotoReader {
-  const threadPool = new Piscina<PhotoTask, ParseResult<string>>({
+  const threadPool = createThreadPool<PhotoTask, ParseResult<string>>({
     filename: path.join(__dirname, 'photoWorker.ts'),
     name: 'runPhotoTask',
-    // A worker thread does not inherit the TypeScript loader of the main thread.
-    execArgv: ['--require', require.resolve('tsx/cjs')],
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: IDLE_TIMEOUT_MS,
-    // With the default limits, V8 lets the garbage of many photos accumulate.
-    resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 },
   });
 
   return {

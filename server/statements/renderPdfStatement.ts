@@ -1,4 +1,3 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { toCalendarDate } from '../../domain/calendarDate';
 import { groupCardDigits } from '../../domain/cardNumber';
 import { createPdfDocument, PAGE, takeOutput, type PdfDocument } from '../receipts/pdf/document';
@@ -112,8 +111,6 @@ export async function* renderPdfStatement(statement: Statement): AsyncGenerator<
   }
 
   for await (const entry of statement.entries) {
-    // A whole page would delay other requests by several milliseconds.
-    await yieldToEventLoop();
     if (y > MAX_ROW_TOP) {
       startPage();
       yield takeOutput(document);

@@ -42,7 +42,9 @@ test('an API outage costs at most 5 requests in 10 s and ends by itself', async 
   await expect(page.getByRole('button', { name: 'Top up' })).toBeEnabled();
 });
 
-test('one failing route does not cause a series of reloads', async ({ page }) => {
+test('one failing route does not cause a series of reloads', async ({ page, rider }) => {
+  // A push registration that succeeded after the failure would count as a reconnection.
+  await expect.poll(async () => (await rider.get('/me')).body.pushToken).toBeTruthy();
   await page.route('**/api/cards', (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }));
   const requests = recordApiRequests(page);
   const firstProbe = page.waitForRequest('**/api/health');

@@ -8,6 +8,7 @@ import { PeriodPicker } from '../components/statements/PeriodPicker';
 import { StatementCardPicker } from '../components/statements/StatementCardPicker';
 import { Banner } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
+import { Deferred } from '../components/ui/Deferred';
 import { Panel } from '../components/ui/Panel';
 import { RadioRow } from '../components/ui/RadioRow';
 import { Screen } from '../components/ui/Screen';
@@ -94,7 +95,9 @@ export default function StatementsRoute(): ReactElement {
       </Panel>
 
       <SectionHeading title={t('statements.card')} />
-      <StatementCardPicker {...cardFilter} />
+      <Deferred>
+        <StatementCardPicker {...cardFilter} />
+      </Deferred>
     </Screen>
   );
 }

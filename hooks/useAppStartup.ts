@@ -1,4 +1,4 @@
-import { useFonts } from 'expo-font';
+import { loadAsync as loadFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +13,9 @@ import { fontSources } from '../utils/fontSources';
 export function useAppStartup(): boolean {
   const [isRestored, setIsRestored] = useState(false);
   const { language } = useTranslation().i18n;
-  useFonts(fontSources);
 
+  // useFonts would render every navigator again. Without its font, text uses the system's.
+  useEffect(() => void loadFonts(fontSources).catch(() => undefined), []);
   useEffect(startConnectionRecovery, []);
   useEffect(watchSharedSession, []);
 

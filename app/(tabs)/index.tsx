@@ -11,6 +11,7 @@ import { UnfinishedPurchaseBanner } from '../../components/purchase/UnfinishedPu
 import { OfflineBanner } from '../../components/shell/OfflineBanner';
 import { ResourceView } from '../../components/shell/ResourceView';
 import { TopUpActivity } from '../../components/top-ups/TopUpActivity';
+import { Deferred } from '../../components/ui/Deferred';
 import { Screen } from '../../components/ui/Screen';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { useAction } from '../../hooks/useAction';
@@ -54,13 +55,13 @@ export default function MyCardsRoute(): ReactElement {
         {(linkedCards) => <CardList cards={linkedCards} />}
       </ResourceView>
       {recentTopUps.length > 0 && (
-        <>
+        <Deferred>
           <SectionHeading
             title={t('cards.recentTopUps')}
             action={{ label: t('common.seeAll'), onPress: () => router.navigate('/receipts') }}
           />
           <TopUpActivity topUps={recentTopUps} showCard />
-        </>
+        </Deferred>
       )}
     </Screen>
   );

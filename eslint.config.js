@@ -70,6 +70,10 @@ const HERMES_MISSING_STATICS = {
 };
 const HERMES_MESSAGE = 'Hermes does not provide it on both iOS and Android.';
 
+const reactRuleNames = expoConfig
+  .flatMap((config) => Object.keys(config.rules ?? {}))
+  .filter((name) => name.startsWith('react'));
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', '.cache', 'android', 'ios', 'test-results'] },
   expoConfig,
@@ -141,5 +145,11 @@ module.exports = defineConfig([
         ),
       ],
     },
+  },
+  {
+    // This code has no React, and the hook rules run the React compiler on each file.
+    files: ['{server,domain,dev}/**/*.ts', 'test/{server,simulation}/**', 'bench/api/**'],
+    ignores: ['dev/phone/**'],
+    rules: Object.fromEntries(reactRuleNames.map((name) => [name, 'off'])),
   },
 ]);

@@ -42,17 +42,18 @@ test('an API outage costs at most 5 requests in 10 s and ends by itself', async 
   await expect(page.getByRole('button', { name: 'Top up' })).toBeEnabled();
 });
 
-test('one failing route does not cause a series of reloads', async ({ page, rider }) => {
+test('one failing route does not cause a series of reloads', async ({ page, harness }) => {
   // A push registration that succeeded after the failure would count as a reconnection.
-  await expect.poll(async () => (await rider.get('/me')).body.pushToken).toBeTruthy();
+  await harness.devConsole.updatePhone('default', { pushPermission: 'denied' });
+  await page.goto('about:blank');
   await page.route('**/api/cards', (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }));
   const requests = recordApiRequests(page);
   const firstProbe = page.waitForRequest('**/api/health');
-  await page.reload();
+  await page.goto('/');
   await firstProbe;
 
   const requestsBeforeProbe = requests.slice(0, requests.indexOf('GET /health'));
-  expect(requestsBeforeProbe.filter((request) => request === 'GET /cards')).toHaveLength(1);
+  expect(requestsBeforeProbe.sort()).toEqual(['GET /cards', 'GET /overview']);
 });
 
 test('cached cards show while the server hangs, then become read-only', async ({ page }) => {

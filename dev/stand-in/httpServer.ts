@@ -3,6 +3,7 @@ import { networkInterfaces } from 'node:os';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Api } from '../../server/http/api';
+import { registerJsonParser } from '../../server/http/jsonParser';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 const WILDCARD_HOSTS = ['0.0.0.0', '::'];
@@ -12,6 +13,7 @@ export function createHttpServer(): Api {
   const server: Api = Fastify({ forceCloseConnections: true });
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
+  registerJsonParser(server);
   return server;
 }
 

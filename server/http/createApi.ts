@@ -12,6 +12,7 @@ import { SECOND_MS } from '../time';
 import type { Api } from './api';
 import { ApiError, createNotFoundError } from './apiError';
 import { handleError } from './errorHandler';
+import { registerJsonParser } from './jsonParser';
 import { compileSerializer, compileValidator } from './schemaCompilers';
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
@@ -78,6 +79,7 @@ export async function createApi(context: ServerContext): Promise<Api> {
   });
   api.setValidatorCompiler(compileValidator);
   api.setSerializerCompiler(compileSerializer);
+  registerJsonParser(api);
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(() => {
     throw createNotFoundError();

@@ -11,6 +11,13 @@ test('POST /cards/sync reads the card system', async () => {
   expect((await rider.post('/cards/sync')).body).toMatchObject([{ walletBalanceCents: 700 }]);
 });
 
+test('POST /cards/sync accepts an empty body that is declared as JSON', async () => {
+  const { accessToken } = await harness.signIn();
+  const headers = { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' };
+  const response = await fetch(`${harness.apiUrl}/cards/sync`, { method: 'POST', headers });
+  expect(response.status).toBe(200);
+});
+
 test('the event feed updates a stored card with no request from the app', async () => {
   const { rider, card } = await createCardHolder(harness, { walletBalanceCents: 500 });
   await harness.devConsole.advanceClock(0);
